@@ -2,6 +2,7 @@
 export const limits = {
   bodyBytes: 100_000,
   uploadBytes: 10_000_000,
+  requestKey: 200,
   name: 100,
   email: 254,
   passwordBytes: 72,

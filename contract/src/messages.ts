@@ -5,6 +5,7 @@ import { filledText } from './values';
 
 export const message = z.object({
   id: z.string(),
+  threadId: z.string(),
   authorId: z.string(),
   authorName: z.string(),
   authorRole: z.enum(roles),

@@ -21,7 +21,7 @@ export interface Route {
 
 export const nothing = z.object({});
 export const byId = z.object({ id });
-export const paged = z.object({ cursor: z.string().max(200).optional() });
+export const paged = z.object({ cursor: z.string().max(1000).optional() });
 export const noContent = { output: z.void(), status: 204 } as const;
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), next: z.string().nullable() });

@@ -120,7 +120,7 @@ export const seriesRoutes = {
     input: nothing,
     output: z.object({
       weeklyCredits: z.int(),
-      /** `date` is the last day to top up before the lesson at `start` would be missed. */
+      /** On `date`, the lesson at `start` would be the first to be missed for credits. */
       topUpBy: z.object({ date: z.string(), start: z.string(), seriesId: z.string() }).nullable(),
     }),
   },
