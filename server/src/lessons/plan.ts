@@ -1,0 +1,143 @@
+import { counted, lessonCost, terms, type Quote, type WeekOutcome } from '@chalkhour/contract';
+import { usageAround } from '../families/allowance';
+import type { Context } from '../platform/context';
+import { only, statement } from '../platform/database';
+import type { Unsent } from '../platform/handlers';
+import { conflict, objection, type Objection } from '../platform/refusal';
+import { minuteOf, minutesAfter } from '../platform/time';
+import type { Lesson } from '../schema';
+import { spansWhere, without, type Calendar } from '../slots/calendar';
+import { earliestStart, lessonSpan, whyNotFree } from '../slots/freeTime';
+import { meets, type Span } from '../slots/spans';
+import { latestStart } from '../slots/windows';
+import { freeUntil, isFreeToCancel } from './rules';
+
+/** Everything about a lesson but its time. */
+export type Wish = Pick<
+  Lesson,
+  'studentId' | 'tutorId' | 'payerId' | 'bookedById' | 'subject' | 'level' | 'location' | 'durationMin'
+>;
+
+export interface WantedDate {
+  start: Date;
+  seriesDate?: string;
+  /** For a week of a series that needs no deciding. */
+  outcome?: WeekOutcome;
+}
+
+export interface Plan {
+  wish: Wish;
+  dates: (WantedDate & { outcome: WeekOutcome })[];
+  costCredits: number;
+  available: number;
+}
+
+interface Circumstances {
+  calendar: Calendar;
+  /** Lessons that give way to these, with their times and their holds. */
+  replacing?: Lesson[];
+  /** The tutor's present rate, unless given. */
+  costCredits?: number;
+}
+
+const findMeans = statement<{ available: number; monthlyLimit: number | null; lessons: Span[] }>(`
+  select available, ${spansWhere('student_id = $2 and starts_at > $4')} as lessons,
+    (select monthly_limit from students where user_id = $2 and user_id = $3 and delegated_by is not null) as "monthlyLimit"
+  from wallets where account_id = $1`);
+
+/** Decides, for a booking, a series week and a move alike, which dates can be had and at what cost. It saves nothing. */
+export async function planLessons(
+  ctx: Context,
+  wish: Wish,
+  wanted: WantedDate[],
+  circumstances: Circumstances,
+): Promise<Plan> {
+  const { studentId, payerId, durationMin } = wish;
+  const { calendar, replacing = [], costCredits = lessonCost(calendar.ratePerHour, durationMin) } = circumstances;
+  const means = only(
+    await findMeans(ctx, payerId, studentId, wish.bookedById, minutesAfter(ctx.now, -terms.longestLessonMin)),
+  );
+  const diary = { ...calendar, lessons: without(calendar.lessons, replacing) };
+  const studentBusy = without(means.lessons, replacing);
+  const costOf = (which: (lesson: Lesson) => boolean) =>
+    replacing.filter(which).reduce((sum, lesson) => sum + lesson.costCredits, 0);
+  const available = means.available + costOf((lesson) => lesson.payerId === payerId);
+  const taken: Date[] = [];
+
+  async function breaksLimit(start: Date) {
+    if (means.monthlyLimit === null || payerId === studentId) return false;
+    const { from, until, used } = await usageAround(ctx, studentId, start);
+    const inMonth = (other: Date) => from <= other && other < until;
+    const freed = costOf(
+      (lesson) => lesson.bookedById === studentId && lesson.payerId !== studentId && inMonth(lesson.start),
+    );
+    const added = (taken.filter(inMonth).length + 1) * costCredits - freed;
+    return added > 0 && used + added > means.monthlyLimit;
+  }
+
+  async function decide(start: Date): Promise<WeekOutcome> {
+    if (minuteOf(start) < earliestStart(diary, ctx.now)) return 'too_soon';
+    const tutorsReason = whyNotFree(diary, start, durationMin);
+    if (tutorsReason) return tutorsReason;
+    if (meets(studentBusy, lessonSpan(start, durationMin))) return 'student_busy';
+    if (await breaksLimit(start)) return 'over_limit';
+    taken.push(start);
+    return taken.length * costCredits > available ? 'credits_short' : 'booked';
+  }
+
+  const dates: Plan['dates'] = [];
+  for (const date of wanted) dates.push({ ...date, outcome: date.outcome ?? (await decide(date.start)) });
+  return { wish, dates, costCredits, available };
+}
+
+const slotTaken = objection('slot_taken', 'Slot no longer available');
+
+export const objections: Record<WeekOutcome, Objection | undefined> = {
+  booked: undefined,
+  already_booked: objection('already_booked', 'That week already has its lesson.'),
+  skipped: objection('skipped', 'That week has been skipped.'),
+  blocked: slotTaken,
+  unavailable: slotTaken,
+  clash: slotTaken,
+  too_soon: objection('too_soon', 'That time has passed, or is sooner than this tutor takes bookings.'),
+  student_busy: objection('student_busy', 'The student already has a lesson at that time.'),
+  over_limit: objection('over_limit', 'This would go over the monthly limit that your parent has set.'),
+  credits_short: objection('credits_short', 'There are not enough credits for this lesson.'),
+};
+
+/** The date that a person has picked must itself be bookable. */
+export function objectionToFirst({ dates }: Plan, now: Date) {
+  const { start, outcome } = only(dates);
+  if (start > latestStart(now))
+    return objection('too_far', `Lessons can be booked up to ${terms.bookAheadDays} days ahead.`);
+  return objections[outcome];
+}
+
+export function requireShownCost({ costCredits }: Plan, expectedCost: number | undefined) {
+  if (expectedCost === undefined || expectedCost === costCredits) return;
+  throw conflict(
+    'price_changed',
+    `A lesson now costs ${counted(costCredits, 'credit')}. Confirm again to book at that price.`,
+  );
+}
+
+export function toQuote(
+  { wish, dates, costCredits, available }: Plan,
+  objected: Objection | undefined,
+  now: Date,
+): Unsent<Quote> {
+  const costOfAll = (outcome: WeekOutcome) => dates.filter((date) => date.outcome === outcome).length * costCredits;
+  const total = costOfAll('booked');
+  const first = only(dates);
+  return {
+    dates: dates.map(({ start, outcome }) => ({ start, outcome })),
+    costCredits,
+    total,
+    available,
+    balanceAfter: available - total,
+    shortfall: Math.max(0, total + costOfAll('credits_short') - available),
+    payerId: wish.payerId,
+    freeUntil: isFreeToCancel(first, now) ? freeUntil(first.start) : null,
+    refusal: objected ? { code: objected.code, message: objected.message } : null,
+  };
+}

@@ -1,0 +1,40 @@
+import { counted } from '@chalkhour/contract';
+import { say } from '../notices/phrases';
+import type { Transaction } from '../platform/context';
+import { statement } from '../platform/database';
+import { settleHold } from '../wallet/post';
+import { announce, describe } from './announce';
+import { changeLesson, revised, type LessonRecord } from './records';
+
+// The two ways that a hold ends. Callers hold the locks of the lesson's people.
+
+export async function markAndCharge(tx: Transaction, lesson: LessonRecord, status: 'held' | 'no_show') {
+  await settleHold(tx, lesson, 'charged');
+  return changeLesson(tx, lesson, { status, payment: 'charged', proposedStart: null });
+}
+
+export async function callOff(tx: Transaction, lesson: LessonRecord, payment: 'released' | 'charged' = 'released') {
+  await settleHold(tx, lesson, payment);
+  return changeLesson(tx, lesson, { status: 'cancelled', payment, ...revised(lesson, tx.now) });
+}
+
+const addSkippedDate = statement('update series set skipped_dates = skipped_dates || to_jsonb($2::text) where id = $1');
+
+/** Keeps a series that is resumed or changed from booking this week again. */
+export async function recordSkip(tx: Transaction, { seriesId, seriesDate }: LessonRecord) {
+  if (seriesId) await addSkippedDate(tx, seriesId, seriesDate);
+}
+
+export function announceCancelled(tx: Transaction, lesson: LessonRecord, why: string, except?: string) {
+  const credits = counted(lesson.costCredits, 'credit');
+  const money =
+    lesson.payment === 'charged'
+      ? `As a late cancellation it costs ${credits}.`
+      : `The hold of ${credits} is released.`;
+  return announce(tx, lesson, {
+    kind: 'cancelled',
+    except,
+    title: say`Lesson on ${lesson.start} cancelled`,
+    body: say`${describe(lesson)}. ${why} ${money}`,
+  });
+}

@@ -1,0 +1,60 @@
+import type { Parsed } from '@chalkhour/contract';
+import { bookingParty } from '../families/family';
+import { describe } from '../lessons/announce';
+import { objectionToFirst } from '../lessons/plan';
+import { isFreeToCancel } from '../lessons/rules';
+import { callOff } from '../lessons/settle';
+import { dayOnly, say } from '../notices/phrases';
+import type { Context, Transaction } from '../platform/context';
+import type { Caller, Viewer } from '../platform/handlers';
+import { conflict } from '../platform/refusal';
+import { dayOf } from '../platform/time';
+import { wallClock } from '../platform/zones';
+import { announceSeries } from './announce';
+import { lockWithLessons, readSeries, readWithLessons, showSeries, type SeriesWithLessons } from './records';
+import { alreadyDecided } from './resume';
+import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
+
+async function planChange(
+  ctx: Context,
+  viewer: Viewer,
+  { weekly, lessons }: SeriesWithLessons,
+  change: Parsed<'quoteChange'>,
+) {
+  const party = await bookingParty(ctx, viewer, weekly.studentId);
+  const from = new Date(change.from);
+  if (weekly.state !== 'active') throw conflict('series_inactive', 'Resume this weekly series before changing it.');
+  // Any later, and the weeks in between would be neither booked nor reserved.
+  if (from > wallClock(weekly.timezone).instantAt(dayOf(weekly.nextDate), weekly.startMin)) {
+    throw conflict('too_far', 'A weekly time can be changed from any week that is already booked, or the next.');
+  }
+  const replacing = lessons.filter((lesson) => lesson.start >= from && isFreeToCancel(lesson, ctx.now));
+  const staying = { weekly, lessons: lessons.filter((lesson) => !replacing.includes(lesson)) };
+  const planned = await planWeeks(ctx, {
+    wish: { ...weekly, ...party },
+    seriesId: weekly.id,
+    start: new Date(change.start),
+    replacing,
+    decided(day, index) {
+      const outcome = alreadyDecided(staying, day);
+      // Picking a day in a skipped week is asking for a lesson that week after all.
+      return index === 0 && outcome === 'skipped' ? undefined : outcome;
+    },
+    objectTo: objectionToFirst,
+  });
+  return { ...planned, replacing };
+}
+
+export const quoteChange = async (ctx: Context, viewer: Viewer, change: Parsed<'quoteChange'>) =>
+  quoteWeeks(ctx, await planChange(ctx, viewer, await readWithLessons(ctx, viewer, change.id), change));
+
+export async function changeSeries(tx: Transaction, caller: Caller, change: Parsed<'changeSeries'>) {
+  const planned = await planChange(tx, caller, await lockWithLessons(tx, caller, change.id), change);
+  for (const lesson of planned.replacing) await callOff(tx, lesson);
+  await saveWeeks(tx, planned, change.expectedCost);
+
+  const weekly = await readSeries(tx, caller, change.id);
+  const body = say`${describe(weekly)}. ${caller.name} changed its time for the lessons from ${dayOnly(new Date(change.from))} on.`;
+  await announceSeries(tx, weekly, 'moved', say`Weekly lesson moves to ${new Date(change.start)}`, body, caller.id);
+  return showSeries(tx, caller, weekly);
+}

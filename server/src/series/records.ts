@@ -1,0 +1,118 @@
+import { lessonCost, type Series } from '@chalkhour/contract';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { concerns, hasParent, nameOf, seeingAs, selfAndChildren } from '../accounts/household';
+import { peopleIn, selectLessons } from '../lessons/records';
+import { mustManage, mustTeachOrManage } from '../lessons/rules';
+import type { Context, Database, Transaction } from '../platform/context';
+import { param, prepared } from '../platform/database';
+import type { Unsent, Viewer } from '../platform/handlers';
+import { readLocked } from '../platform/locks';
+import { whole } from '../platform/paging';
+import { found, objection, openActions, type Rules } from '../platform/refusal';
+import { dayOf, weekdayOf, weeklyFrom } from '../platform/time';
+import { wallClock } from '../platform/zones';
+import { bookings, series, students, tutors } from '../schema';
+
+export const selectSeries = (db: Database) =>
+  db
+    .select({
+      ...getTableColumns(series),
+      studentName: nameOf(series.studentId),
+      tutorName: nameOf(series.tutorId),
+      hasParent: hasParent(series.studentId),
+      delegatedBy: students.delegatedBy,
+      timezone: tutors.timezone,
+      blockedDates: tutors.blockedDates,
+      // A tutor who has been booked has a rate.
+      ratePerHour: sql<number>`${tutors.ratePerHour}`,
+    })
+    .from(series)
+    .innerJoin(students, eq(students.userId, series.studentId))
+    .innerJoin(tutors, eq(tutors.userId, series.tutorId));
+
+export type SeriesRecord = Awaited<ReturnType<typeof selectSeries>>[number];
+
+export const weeklyCost = ({ ratePerHour, durationMin }: SeriesRecord) => lessonCost(ratePerHour, durationMin);
+
+/** The series' first weekly start after an instant. */
+export function nextStartAfter({ timezone, firstDate, startMin }: SeriesRecord, after: Date) {
+  const clock = wallClock(timezone);
+  const day = weeklyFrom(dayOf(firstDate), clock.dayAt(after));
+  return clock.instantAt(clock.instantAt(day, startMin) > after ? day : day + 7, startMin);
+}
+
+export const seriesRules: Rules<Series['actions'][number], { weekly: SeriesRecord; viewer: Viewer }> = {
+  end: ({ weekly, viewer }) =>
+    mustTeachOrManage(weekly, viewer) ??
+    (weekly.state === 'ended' ? objection('series_inactive', 'This weekly series has already ended.') : undefined),
+  resume: ({ weekly, viewer }) =>
+    mustManage(weekly, viewer) ??
+    (weekly.state === 'active' ? objection('series_active', 'This weekly series is already running.') : undefined),
+};
+
+const findSeries = prepared((db) =>
+  selectSeries(db).where(and(eq(series.id, param('id')), concerns(series, param('userId')))),
+);
+
+export const readSeries = async (ctx: Context, viewer: Viewer, id: string) =>
+  found((await findSeries(ctx, { id, userId: seeingAs(viewer) }))[0], 'weekly series');
+
+// By its week as well as its start, since a lesson may have been moved well ahead of its week.
+const findStanding = prepared((db) =>
+  selectLessons(db).where(sql`${bookings.seriesId} = ${param('id')} and ${bookings.status} <> 'cancelled'
+    and (${bookings.start} > ${param('now')} or ${bookings.seriesDate} >= ${param('now')}::timestamptz::date)`),
+);
+
+/** A series with the lessons of its present and coming weeks. */
+export const readWithLessons = async (ctx: Context, viewer: Viewer, id: string) => ({
+  weekly: await readSeries(ctx, viewer, id),
+  lessons: await findStanding(ctx, { id, now: ctx.now }),
+});
+export type SeriesWithLessons = Awaited<ReturnType<typeof readWithLessons>>;
+
+/** Locks everyone who pays for any of it, or would if this user took it up. */
+export const lockWithLessons = (tx: Transaction, viewer: Viewer, id: string) =>
+  readLocked(
+    tx,
+    () => readWithLessons(tx, viewer, id),
+    ({ weekly, lessons }) => [weekly.delegatedBy ?? viewer.id, ...[weekly, ...lessons].flatMap(peopleIn)],
+  );
+
+export function showSeries({ now }: Context, viewer: Viewer, weekly: SeriesRecord): Unsent<Series> {
+  const {
+    id,
+    studentId,
+    studentName,
+    tutorId,
+    tutorName,
+    payerId,
+    subject,
+    level,
+    startMin,
+    durationMin,
+    location,
+    state,
+    skippedDates,
+  } = weekly;
+  return {
+    ...{ id, studentId, studentName, tutorId, tutorName, payerId },
+    ...{ subject, level, startMin, durationMin, location, state, skippedDates },
+    weekday: weekdayOf(dayOf(weekly.firstDate)),
+    nextStart: nextStartAfter(weekly, now),
+    costCredits: weeklyCost(weekly),
+    active: state === 'active',
+    nextGenerateDate: wallClock(weekly.timezone).dateAt(weekly.nextDueAt),
+    actions: openActions(seriesRules, { weekly, viewer }),
+  };
+}
+
+const findOfFamily = prepared((db) =>
+  selectSeries(db)
+    .where(and(sql`${series.studentId} = any ${selfAndChildren(param('userId'))}`, ne(series.state, 'ended')))
+    .orderBy(series.createdAt, series.id),
+);
+
+export const familySeries = (ctx: Context, viewer: Viewer) => findOfFamily(ctx, { userId: viewer.id });
+
+export const listSeries = async (ctx: Context, viewer: Viewer) =>
+  whole((await familySeries(ctx, viewer)).map((weekly) => showSeries(ctx, viewer, weekly)));

@@ -1,0 +1,70 @@
+import { terms, type Parsed } from '@chalkhour/contract';
+import { bookingParty } from '../families/family';
+import { describe } from '../lessons/announce';
+import { objections, type Plan } from '../lessons/plan';
+import { say } from '../notices/phrases';
+import type { Context, Transaction } from '../platform/context';
+import type { Caller, Viewer } from '../platform/handlers';
+import { raise } from '../platform/refusal';
+import { dateOf, dayOf, hoursAfter, mondayOf, type Day } from '../platform/time';
+import { wallClock } from '../platform/zones';
+import { announceSeries } from './announce';
+import { isMiss } from './misses';
+import {
+  lockWithLessons,
+  nextStartAfter,
+  readSeries,
+  readWithLessons,
+  seriesRules,
+  showSeries,
+  type SeriesWithLessons,
+} from './records';
+import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
+
+/** A skipped week stays skipped, also when the lesson has since moved to another day of the week. */
+export function alreadyDecided({ weekly, lessons }: SeriesWithLessons, day: Day) {
+  if (lessons.some(({ seriesDate }) => seriesDate === dateOf(day))) return 'already_booked';
+  return weekly.skippedDates.some((date) => mondayOf(dayOf(date)) === mondayOf(day)) ? 'skipped' : undefined;
+}
+
+/** A series that misses every week would only keep its slot from others. */
+function objectionToAllMissed({ dates }: Plan) {
+  if (dates.some(({ outcome }) => outcome === 'booked' || outcome === 'already_booked')) return undefined;
+  const missed =
+    dates.find(({ outcome }) => outcome === 'credits_short') ?? dates.find(({ outcome }) => isMiss(outcome));
+  return missed && objections[missed.outcome];
+}
+
+async function planResume(ctx: Context, viewer: Viewer, standing: SeriesWithLessons) {
+  const { weekly } = standing;
+  raise(seriesRules.resume({ weekly, viewer }));
+  // One tap must not book a lesson that is already too near to cancel for free.
+  const start = nextStartAfter(weekly, hoursAfter(ctx.now, terms.freeCancelHours));
+  const weeksOnceDecided = (dayOf(weekly.nextDate) - wallClock(weekly.timezone).dayAt(start)) / 7;
+  return planWeeks(ctx, {
+    wish: { ...weekly, ...(await bookingParty(ctx, viewer, weekly.studentId)) },
+    seriesId: weekly.id,
+    start,
+    startMin: weekly.startMin,
+    weeks: Math.max(terms.seriesWeeksAhead, Math.round(weeksOnceDecided)),
+    decided: (day) => alreadyDecided(standing, day),
+    objectTo: objectionToAllMissed,
+  });
+}
+
+export const quoteResume = async (ctx: Context, viewer: Viewer, { id }: Parsed<'quoteResume'>) =>
+  quoteWeeks(ctx, await planResume(ctx, viewer, await readWithLessons(ctx, viewer, id)));
+
+export async function resumeSeries(tx: Transaction, caller: Caller, { id, expectedCost }: Parsed<'resumeSeries'>) {
+  await saveWeeks(tx, await planResume(tx, caller, await lockWithLessons(tx, caller, id)), expectedCost);
+  const weekly = await readSeries(tx, caller, id);
+  await announceSeries(
+    tx,
+    weekly,
+    'series',
+    say`Weekly lesson resumed`,
+    say`${caller.name} resumed ${describe(weekly)}.`,
+    caller.id,
+  );
+  return showSeries(tx, caller, weekly);
+}

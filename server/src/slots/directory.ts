@@ -1,0 +1,89 @@
+import type { TutorCard } from '@chalkhour/contract';
+import type { Pool } from 'pg';
+import type { Context } from '../platform/context';
+import { only, statement } from '../platform/database';
+import { daysAfter } from '../platform/time';
+import { readCalendars } from './calendar';
+import { earliestStart, freeTime } from './freeTime';
+import { firstFit, type PackedSpans, type Wanted } from './spans';
+import { daysCovering, latestStart } from './windows';
+
+export interface Listing extends Omit<TutorCard, 'nextFreeSlot'> {
+  minNoticeHours: number;
+  free: PackedSpans;
+}
+
+export const nextFreeSlot = (listing: Listing, wanted: Wanted, now: Date) =>
+  firstFit(listing.free, wanted, earliestStart(listing, now));
+
+/** Free time is worked out this far past the booking horizon, and so lasts this long. */
+const LASTS_DAYS = 30;
+const LOAD_BATCH = 100;
+
+interface Changes {
+  snapshot: string;
+  ids: string[];
+}
+
+const findAll = statement<Changes>(
+  `select pg_current_snapshot() as snapshot, array(select user_id from tutors where status = 'approved') as ids`,
+);
+
+// Comparing snapshots, unlike a counter or a time, cannot miss a transaction that commits out of turn.
+// The upper bound passes over ids that a restored backup brings from another server.
+const findChanged = statement<Changes>(`
+  select pg_current_snapshot() as snapshot, array(
+    select tutor_id from calendar_changes
+    where changed_in >= pg_snapshot_xmin($1) and changed_in < pg_snapshot_xmax(pg_current_snapshot())
+      and not pg_visible_in_snapshot(changed_in, $1)) as ids`);
+
+/** Every bookable tutor's free time, in memory. Each read first takes in what any server has committed since the last. */
+class Directory {
+  private readonly listings = new Map<string, Listing>();
+  private loaded?: { snapshot: string; from: Date };
+  private running: Promise<unknown> = Promise.resolve();
+  private queued?: Promise<void>;
+
+  async read(ctx: Context): Promise<ReadonlyMap<string, Listing>> {
+    // A refresh under way may have begun before this caller's last write, so callers share the one after it.
+    this.queued ??= this.running.then(() => {
+      this.queued = undefined;
+      const refreshing = this.refresh(ctx);
+      this.running = refreshing.catch(() => undefined);
+      return refreshing;
+    });
+    await this.queued;
+    return this.listings;
+  }
+
+  private async refresh(ctx: Context) {
+    if (!this.loaded || ctx.now < this.loaded.from || ctx.now > daysAfter(this.loaded.from, LASTS_DAYS)) {
+      this.loaded = undefined;
+    }
+    const from = this.loaded?.from ?? daysAfter(ctx.now, -1);
+    const until = daysAfter(latestStart(from), LASTS_DAYS + 1);
+    const { snapshot, ids } = only(await (this.loaded ? findChanged(ctx, this.loaded.snapshot) : findAll(ctx)));
+    if (!this.loaded) this.listings.clear();
+
+    for (let done = 0; done < ids.length; done += LOAD_BATCH) {
+      const batch = ids.slice(done, done + LOAD_BATCH);
+      const calendars = await readCalendars(ctx, batch, from, until);
+      for (const id of batch) this.listings.delete(id);
+      for (const calendar of calendars) {
+        const { id, name, subjects, levels, ratePerHour, minNoticeHours } = calendar;
+        const free = freeTime(calendar, daysCovering(from, until));
+        this.listings.set(id, { id, name, subjects, levels, ratePerHour, minNoticeHours, free });
+      }
+    }
+    this.loaded = { snapshot, from };
+  }
+}
+
+const directories = new WeakMap<Pool, Directory>();
+
+/** Not for use inside a transaction, whose uncommitted changes would be cached. */
+export function readDirectory(ctx: Context & { inTransaction?: never }) {
+  let directory = directories.get(ctx.pool);
+  if (!directory) directories.set(ctx.pool, (directory = new Directory()));
+  return directory.read(ctx);
+}
