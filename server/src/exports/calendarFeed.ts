@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, gt } from 'drizzle-orm';
+import express from 'express';
+import ical, { ICalEventStatus } from 'ical-generator';
+import { concerns, seeingAs } from '../accounts/household';
+import { viewerColumns } from '../accounts/sessions';
+import { describe } from '../lessons/announce';
+import { selectLessons, type LessonRecord } from '../lessons/records';
+import { contextOf, type Context, type Services, type Transaction } from '../platform/context';
+import { only, param, prepared } from '../platform/database';
+import type { Viewer } from '../platform/handlers';
+import { lockPeople } from '../platform/locks';
+import { found } from '../platform/refusal';
+import { daysAfter } from '../platform/time';
+import { bookings, users } from '../schema';
+
+const PAST_DAYS = 60;
+const REFRESH_SECONDS = 3600;
+
+const feedUrl = ({ publicUrl }: Context, token: string) => `${publicUrl}/calendar/${token}.ics`;
+
+const findToken = prepared((db) =>
+  db
+    .select({ token: users.feedToken })
+    .from(users)
+    .where(eq(users.id, param('id'))),
+);
+
+export async function showFeed(ctx: Context, { id }: Viewer) {
+  const { token } = only(await findToken(ctx, { id }));
+  return { url: token && feedUrl(ctx, token) };
+}
+
+async function setToken(tx: Transaction, { id }: Viewer, feedToken: string | null) {
+  await lockPeople(tx, [id]);
+  await tx.db.update(users).set({ feedToken }).where(eq(users.id, id));
+}
+
+export async function createFeed(tx: Transaction, viewer: Viewer) {
+  const token = randomBytes(24).toString('hex');
+  await setToken(tx, viewer, token);
+  return { url: feedUrl(tx, token) };
+}
+
+export const revokeFeed = (tx: Transaction, viewer: Viewer) => setToken(tx, viewer, null);
+
+const findSubscriber = prepared((db) =>
+  db
+    .select(viewerColumns)
+    .from(users)
+    .where(eq(users.feedToken, param('token'))),
+);
+const findFeedLessons = prepared((db) =>
+  selectLessons(db)
+    .where(and(concerns(bookings, param('userId')), gt(bookings.start, param('since'))))
+    .orderBy(bookings.start),
+);
+
+const toEvent = ({ publicUrl }: Context, lesson: LessonRecord) => ({
+  id: lesson.id,
+  sequence: lesson.revision,
+  stamp: lesson.revisedAt,
+  lastModified: lesson.revisedAt,
+  start: lesson.start,
+  end: lesson.end,
+  summary: describe(lesson),
+  location: lesson.location,
+  url: `${publicUrl}/app/lesson/${lesson.id}`,
+  status: lesson.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+});
+
+export const calendarRouter = (services: Services) =>
+  express.Router().get(/^\/(?<token>[0-9a-f]+)\.ics$/, async (request, response) => {
+    const ctx = contextOf(services);
+    const viewer = found((await findSubscriber(ctx, { token: request.params.token }))[0], 'calendar');
+    const lessons = await findFeedLessons(ctx, { userId: seeingAs(viewer), since: daysAfter(ctx.now, -PAST_DAYS) });
+    const calendar = ical({
+      name: 'Chalkhour lessons',
+      prodId: '//Chalkhour//Lessons//EN',
+      ttl: REFRESH_SECONDS,
+      events: lessons.map((lesson) => toEvent(ctx, lesson)),
+    });
+    // RFC 5545 ends every line with CRLF, the last too.
+    response.type('text/calendar').set('Cache-Control', 'no-store').send(`${calendar.toString()}\r\n`);
+  });

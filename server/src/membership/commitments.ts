@@ -1,0 +1,36 @@
+import { and, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { findLessons, peopleIn } from '../lessons/records';
+import { announceCancelled, callOff } from '../lessons/settle';
+import type { Context, Transaction } from '../platform/context';
+import { bookings, series } from '../schema';
+
+type Arrangement = typeof bookings | typeof series;
+
+/** The future lessons and the series that a condition on their people picks. */
+export const findCommitments = async (ctx: Context, whose: (table: Arrangement) => SQL | undefined) => ({
+  lessons: await findLessons(
+    ctx,
+    and(whose(bookings), sql`${bookings.status} = 'booked'`, gt(bookings.start, ctx.now)),
+  ),
+  series: await ctx.db
+    .select()
+    .from(series)
+    .where(and(whose(series), ne(series.state, 'ended'))),
+});
+export type Commitments = Awaited<ReturnType<typeof findCommitments>>;
+
+export const peopleCommitted = (commitments: Commitments) =>
+  [...commitments.lessons, ...commitments.series].flatMap(peopleIn);
+
+export const costOfLeaving = (commitments: Commitments) => ({
+  lessons: commitments.lessons.length,
+  credits: commitments.lessons.reduce((sum, { costCredits }) => sum + costCredits, 0),
+  series: commitments.series.filter(({ state }) => state === 'active').length,
+});
+
+/** Ends the series, cancels the lessons with release and tells those in them why. */
+export async function unwind(tx: Transaction, commitments: Commitments, why: string, except?: string) {
+  const seriesIds = commitments.series.map(({ id }) => id);
+  if (seriesIds.length > 0) await tx.db.update(series).set({ state: 'ended' }).where(inArray(series.id, seriesIds));
+  for (const lesson of commitments.lessons) await announceCancelled(tx, await callOff(tx, lesson), why, except);
+}

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import type { Context, Transaction } from '../platform/context';
+import { readLocked } from '../platform/locks';
+import { conflict } from '../platform/refusal';
+import { waits } from '../schema';
+import { setTutorStatus } from '../tutors/approval';
+import { readTutor } from '../tutors/profile';
+import { findCommitments, peopleCommitted, unwind } from './commitments';
+
+/** What suspending a tutor would undo. */
+export const tutorCommitments = (ctx: Context, tutorId: string) =>
+  findCommitments(ctx, (table) => eq(table.tutorId, tutorId));
+
+export async function suspendTutor(tx: Transaction, tutorId: string, reason: string) {
+  const commitments = await readLocked(
+    tx,
+    () => tutorCommitments(tx, tutorId),
+    (found) => [tutorId, ...peopleCommitted(found)],
+  );
+  if ((await readTutor(tx, tutorId)).status !== 'approved')
+    throw conflict('not_approved', 'Only an approved tutor can be suspended.');
+  await setTutorStatus(tx, tutorId, 'suspended', reason);
+  await tx.db.delete(waits).where(eq(waits.tutorId, tutorId));
+  await unwind(
+    tx,
+    commitments,
+    'The tutor is no longer available, and any weekly lesson with them has ended.',
+    tutorId,
+  );
+  return commitments;
+}

@@ -1,0 +1,70 @@
+import type { Parsed } from '@chalkhour/contract';
+import { and, eq } from 'drizzle-orm';
+import { tellFamily } from '../families/announce';
+import { childRules } from '../families/children';
+import { ownFamily, type Family } from '../families/family';
+import { noLinkCode } from '../families/linkCodes';
+import { isFreeToCancel } from '../lessons/rules';
+import { say } from '../notices/phrases';
+import type { Context, Transaction } from '../platform/context';
+import type { Viewer } from '../platform/handlers';
+import { readLocked } from '../platform/locks';
+import { found, raise } from '../platform/refusal';
+import { links, students } from '../schema';
+import { costOfLeaving, findCommitments, peopleCommitted, unwind } from './commitments';
+import { forgetAnswersAbout } from './erase';
+
+async function readLink(ctx: Context, parentId: string, studentId: string) {
+  const family = await ownFamily(ctx, { id: parentId }, studentId);
+  const { lessons, series } = await findCommitments(ctx, (table) =>
+    and(eq(table.studentId, studentId), eq(table.payerId, parentId)),
+  );
+  const undone = { series, lessons: lessons.filter((lesson) => isFreeToCancel(lesson, ctx.now)) };
+  return { family, undone, goingAhead: lessons.length - undone.lessons.length };
+}
+
+export async function previewUnlink(ctx: Context, parent: Pick<Viewer, 'id'>, { id }: Parsed<'previewUnlink'>) {
+  const { undone, goingAhead } = await readLink(ctx, parent.id, id);
+  return { ...costOfLeaving(undone), goingAhead };
+}
+
+export async function dropLink(
+  tx: Transaction,
+  parentId: string,
+  { studentId, studentName, parents, delegatedBy }: Family,
+) {
+  const { name } = found(
+    parents.find(({ id }) => id === parentId),
+    'link',
+  );
+  await tx.db
+    .update(students)
+    .set({
+      // The parent may know the present code, and must not come back by it.
+      ...noLinkCode,
+      ...(delegatedBy === parentId && { delegatedBy: null }),
+      ...(parents.length === 1 && { monthlyLimit: null }),
+    })
+    .where(eq(students.userId, studentId));
+  await tx.db.delete(links).where(and(eq(links.studentId, studentId), eq(links.parentId, parentId)));
+  await forgetAnswersAbout(tx, studentId, [parentId]);
+  await tellFamily(
+    tx,
+    studentId,
+    parentId,
+    say`${name} is no longer linked to ${studentName}`,
+    say`They no longer see or pay for new lessons.`,
+  );
+}
+
+/** By the parent, or by the back office, which may also remove the last parent of a child with no login. */
+export async function removeLink(tx: Transaction, parentId: string, studentId: string, by: 'parent' | 'office') {
+  const { family, undone } = await readLocked(
+    tx,
+    () => readLink(tx, parentId, studentId),
+    (link) => [parentId, studentId, ...peopleCommitted(link.undone)],
+  );
+  if (by === 'parent') raise(childRules.unlink(family));
+  await dropLink(tx, parentId, family);
+  await unwind(tx, undone, 'The parent who paid for it is no longer linked.');
+}
