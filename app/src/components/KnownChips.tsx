@@ -1,0 +1,19 @@
+import { shortWeekday, weekdays } from '@/lib/time';
+import { useRead } from '@/store/useRead';
+import { Chips, MultiChips, optionsOf } from './Chips';
+import type { ControlProps } from './Field';
+import { Loaded } from './ReadStates';
+
+export function LevelChips(field: ControlProps<string | undefined>) {
+  const catalog = useRead('getCatalog', {});
+  return (
+    <Loaded reads={[catalog]} rows={1}>
+      <Chips label="Level" options={optionsOf(catalog.data?.levels ?? [])} {...field} />
+    </Loaded>
+  );
+}
+
+export function WeekdayChips({ except, ...field }: ControlProps<number[]> & { label: string; except?: number }) {
+  const offered = weekdays.filter((weekday) => weekday !== except);
+  return <MultiChips options={optionsOf(offered, shortWeekday)} {...field} />;
+}

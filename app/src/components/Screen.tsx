@@ -1,0 +1,106 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { Read } from '@/store/useRead';
+import { gutter, usePalette } from '@/theme';
+import { Button } from './Button';
+import { Frame, type FrameProps } from './Frame';
+import { Column } from './Layout';
+import { isReady, Loaded, Skeleton, StaleBanner } from './ReadStates';
+
+interface Props extends FrameProps {
+  /** What the screen shows, the essential one first. They give it its loading, error and offline states. */
+  reads?: Read[];
+}
+
+function useScrolling(reads: Read[]) {
+  const [pulled, setPulled] = useState(false);
+  const { muted } = usePalette();
+  function pull() {
+    setPulled(true);
+    void Promise.all(reads.map((read) => read.refresh())).then(() => setPulled(false));
+  }
+  return {
+    keyboardShouldPersistTaps: 'handled' as const,
+    // A browser has nothing to pull, but needs a tab stop to scroll by keyboard.
+    ...(Platform.OS === 'web'
+      ? { tabIndex: 0 as const }
+      : reads.length > 0 && {
+          refreshControl: <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={muted} />,
+        }),
+  };
+}
+
+export function Screen({ reads = [], footer, children, ...frame }: Props) {
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+  return (
+    <Frame {...frame} footer={isReady(reads) && footer}>
+      <ScrollView
+        ref={scroller}
+        {...useScrolling(reads)}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        <Column>
+          <StaleBanner reads={reads} />
+          <Loaded reads={reads}>{children}</Loaded>
+        </Column>
+      </ScrollView>
+    </Frame>
+  );
+}
+
+interface ListProps<Item> extends Props {
+  list: Read<{ items: Item[]; next: string | null }>;
+  row(item: Item, previous: Item | undefined): ReactElement;
+  gap?: number;
+  empty: ReactNode;
+  /** Follows the last page. */
+  after?: ReactNode;
+}
+
+/** A screen that ends in a paged list, of which only the rows near the view are drawn. Its children go above. */
+export function ListScreen<Item extends { id: string }>(props: ListProps<Item>) {
+  const { list, row, gap = 10, empty, after, reads = [list], children, ...frame } = props;
+  const scroller = useRef<FlatList<Item>>(null);
+  useScrollToTop(scroller);
+  const page = isReady(reads) ? list.data : undefined;
+  const items = page?.items ?? [];
+  const loadMore = () => void list.loadMore();
+  const more = list.failure ? <Button look="outline" label="Load more" onPress={loadMore} /> : <Skeleton rows={1} />;
+
+  return (
+    <Frame {...frame}>
+      <FlatList
+        ref={scroller}
+        {...useScrolling(reads)}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+        data={items}
+        renderItem={({ item, index }) => <View style={{ paddingTop: gap }}>{row(item, items[index - 1])}</View>}
+        windowSize={7}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <Column>
+            <StaleBanner reads={reads} />
+            {children}
+          </Column>
+        }
+        ListEmptyComponent={
+          <View style={styles.apart}>
+            <Loaded reads={isReady(reads) ? [list] : reads}>{empty}</Loaded>
+          </View>
+        }
+        ListFooterComponent={page && <View style={styles.apart}>{page.next ? more : after}</View>}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { outlineOffset: -2 },
+  content: { paddingHorizontal: gutter, paddingTop: 4, paddingBottom: 24 },
+  apart: { marginTop: 12 },
+});

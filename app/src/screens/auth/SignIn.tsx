@@ -1,0 +1,20 @@
+import { Field, Screen, TextButton, WriteButton } from '@/components';
+import { useStack } from '@/navigation/routes';
+import { startSession } from '@/store/session';
+import { useRouteForm } from '@/store/useRouteForm';
+
+export function SignIn() {
+  const stack = useStack();
+  const { control, focus, write, submit } = useRouteForm(
+    'signIn',
+    { email: '', password: '' },
+    { onDone: startSession },
+  );
+  return (
+    <Screen title="Sign in" footer={<WriteButton label="Sign in" write={write} onPress={submit} />}>
+      <Field control={control} name="email" label="Email" kind="email" onNext={() => focus('password')} />
+      <Field control={control} name="password" label="Password" kind="password" onSubmitEditing={submit} />
+      <TextButton label="Forgot your password?" colour="accentText" onPress={() => stack.navigate('ResetPassword')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { AgendaRow, Button, EmptyState, IconButton, ListScreen, Segmented, useChildFilter } from '@/components';
+import { openTab, useStack } from '@/navigation/routes';
+import { useMe } from '@/store/session';
+import { useRead } from '@/store/useRead';
+
+const whenOptions = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+export function Schedule() {
+  const stack = useStack();
+  const isTutor = useMe().role === 'tutor';
+  const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
+  const { studentId, chips } = useChildFilter();
+  const lessons = useRead('listBookings', { when, studentId });
+
+  return (
+    <ListScreen
+      title="Schedule"
+      actions={
+        !isTutor && <IconButton label="Weekly slots" icon="repeat" onPress={() => stack.navigate('WeeklySlots')} />
+      }
+      list={lessons}
+      row={(lesson, previous) => <AgendaRow lesson={lesson} previous={previous} />}
+      empty={
+        when === 'past' ? (
+          <EmptyState
+            icon="time-outline"
+            title="No past lessons"
+            detail="Lessons move here, with their notes, once they are over."
+          />
+        ) : isTutor ? (
+          <EmptyState icon="calendar-outline" title="No lessons yet" detail="Families book the hours that you offer.">
+            <Button label="Check your hours" onPress={() => openTab('Availability')} />
+          </EmptyState>
+        ) : (
+          <NoLessons />
+        )
+      }
+    >
+      <Segmented label="Lessons to show" options={whenOptions} value={when} onChange={setWhen} />
+      {chips}
+    </ListScreen>
+  );
+}
+
+export function NoLessons() {
+  return (
+    <EmptyState icon="calendar-outline" title="No lessons yet – Find a tutor">
+      <Button label="Find a tutor" onPress={() => openTab('FindTutor')} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import {
+  Banner,
+  Chips,
+  Hint,
+  Person,
+  RowGroup,
+  Screen,
+  SlotPicker,
+  SwitchRow,
+  Text,
+  useSlots,
+  WriteButton,
+} from '@/components';
+import { dayAndTime, weeklyTime } from '@/lib/time';
+import { credits, dotted, firstName, placeName } from '@/lib/words';
+import { useStack, type ScreenProps } from '@/navigation/routes';
+import { useRead } from '@/store/useRead';
+import { LessonChoice } from './booking/LessonChoice';
+import { useBookingChoice } from './booking/useBookingChoice';
+import { WaitingList } from './booking/WaitingList';
+import { NewChildCard } from './children/NewChildCard';
+
+export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
+  const stack = useStack();
+  const { id } = params;
+  const read = useRead('getTutor', { id });
+  const tutor = read.data;
+  const { children, student, chooseStudent, choice, choose } = useBookingChoice(params, tutor);
+  const slots = useSlots({ id, durationMin: choice.durationMin, studentId: student?.id }, params);
+  const waits = useRead('listWaits', {});
+  const [repeatWeekly, setRepeatWeekly] = useState(false);
+  const { start } = slots;
+  const childOptions = children.data?.items.map((child) => ({ value: child.id, label: firstName(child.name) }));
+
+  const footer = (
+    <WriteButton
+      label={start ? `Book ${dayAndTime(start)}` : 'Book'}
+      whyNot={student ? (student.whyNotBook ?? (!start && 'Pick a time first.')) : 'Link or add a child first.'}
+      onPress={() =>
+        student &&
+        start &&
+        stack.navigate('ConfirmBooking', { tutorId: id, studentId: student.id, ...choice, start, repeatWeekly })
+      }
+    />
+  );
+
+  return (
+    <Screen title="Tutor" reads={[read, children]} footer={footer}>
+      {tutor && (
+        <>
+          {!!params.lost && !start && <Banner tone="red" text="Slot no longer available. Pick another time." />}
+          <Person large name={tutor.name} detail={dotted(tutor.subjects.join(', '), tutor.levels.join(', '))}>
+            <Text kind="label">{credits(tutor.ratePerHour)} per hour</Text>
+          </Person>
+          {!!tutor.bio && <Text kind="lead">{tutor.bio}</Text>}
+          <Hint icon="location-outline">{dotted(...tutor.locations.map(placeName))}</Hint>
+          {childOptions?.length === 0 && <NewChildCard first />}
+          {!!childOptions?.length && (
+            <Chips label="For" options={childOptions} value={student?.id} onChange={chooseStudent} />
+          )}
+          <LessonChoice tutor={tutor} choice={choice} onChange={choose} />
+          <SlotPicker slots={slots} />
+          <RowGroup>
+            <SwitchRow
+              icon="repeat"
+              title="Repeat weekly"
+              detail={start ? `Keeps ${weeklyTime(start)}` : 'Keeps the same day and time every week'}
+              on={repeatWeekly}
+              onChange={setRepeatWeekly}
+            />
+          </RowGroup>
+          <WaitingList
+            tutor={tutor}
+            durationMin={choice.durationMin}
+            wait={waits.data?.items.find(({ tutorId }) => tutorId === id)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
