@@ -1,6 +1,6 @@
 import type { Parsed } from '@chalkhour/contract';
 import { and, desc, eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
-import { concerns, nameOf, parentsOf, seeingAs } from '../accounts/household';
+import { concerns, hasParent, nameOf, parentsOf, seeingAs } from '../accounts/household';
 import type { Context, Transaction } from '../platform/context';
 import { param, prepared, subquery } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
@@ -56,8 +56,8 @@ const findThread = prepared((db) =>
       // By the latest lesson, so that a child whose parent has left does not count on what they once paid for.
       paysOwnWay: subquery<boolean | null>(sql`
         select payer_id = bookings.student_id from bookings
-        where bookings.student_id = ${threads.studentId} and thread_id = ${threads.id} and payment <> 'released'
-        order by starts_at desc limit 1`),
+        where thread_id = ${threads.id} and not ${hasParent(threads.studentId)}
+        order by payment = 'released', starts_at desc limit 1`),
     })
     .from(threads)
     .where(and(eq(threads.id, param('id')), concerns(threads, param('userId')))),

@@ -1,4 +1,6 @@
-import { Logger, parseCronItems, run, runMigrations, type TaskList } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Logger, parseCronItems, run, runMigrations, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { contextOf, type Context, type Services } from './context';
 import { statement } from './database';
 import type { Delivery, Sweep } from './queue';
@@ -11,6 +13,8 @@ const schedules = {
 
 /** What the queue keeps of an SMTP server's final "no" to an address. */
 export const ADDRESS_REFUSED = 'The mail server refused the address';
+
+const RESTART_MS = 2000;
 
 const queueOptions = ({ pool, log }: Pick<Services, 'pool' | 'log'>) => ({
   pgPool: pool,
@@ -30,7 +34,23 @@ function anonymous(error: unknown) {
   );
 }
 
-export function startWorker(services: Services, deliveries: Delivery[], sweeps: Sweep[]) {
+/** A runner that loses the database at the wrong moment shuts itself down, so another takes its place. */
+async function keepRunning({ log, stopping }: Services, options: RunnerOptions) {
+  const stopped = once(stopping, 'abort');
+  while (!stopping.aborted) {
+    try {
+      const runner = await run(options);
+      await Promise.race([runner.promise, stopped]);
+      if (stopping.aborted) await runner.stop();
+    } catch (error) {
+      log.warn({ error }, 'the queue stopped');
+    }
+    await Promise.race([sleep(RESTART_MS, undefined, { ref: false }), stopped]);
+  }
+}
+
+/** Works until the server is stopping, and settles once the jobs in hand are done. */
+export function runWorker(services: Services, deliveries: Delivery[], sweeps: Sweep[]) {
   const taskList: TaskList = {};
   const add = (name: string, work: (ctx: Context, payload: never) => Promise<void>) => {
     taskList[name] = (payload) =>
@@ -49,7 +69,9 @@ export function startWorker(services: Services, deliveries: Delivery[], sweeps: 
       return { task: name, match, options: { backfillPeriod, jobKey: name, maxAttempts: 5, priority: -1 } };
     }),
   );
-  return run({ ...queueOptions(services), taskList, parsedCronItems, concurrency: 4 });
+  // Unbatched, the queue records a job's end without awaiting it, and a failure to would end the process.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+  return keepRunning(services, { ...queueOptions(services), taskList, parsedCronItems, preset, concurrency: 4 });
 }
 
 // The queue itself waits four hours for a killed worker, and up to six between tries. A send gives up within a
