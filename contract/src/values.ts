@@ -42,9 +42,10 @@ export const durationMin = wholeNumber(terms.shortestLessonMin, terms.longestLes
 const knownZones = new Set<string>();
 
 function isZone(name: string) {
+  // Intl also takes offsets, and abbreviations such as BST that mean different zones to different people.
+  if (!/^(UTC|GMT|[a-z][\w+/-]{3,63})$/i.test(name)) return false;
   const key = name.toLowerCase();
   if (knownZones.has(key)) return true;
-  if (!/^[a-z][\w+/-]{1,63}$/.test(key)) return false;
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
   } catch {

@@ -33,21 +33,20 @@ export interface ServerOptions extends SiteOptions {
   sweeps: Sweep[];
 }
 
+// A database that vanishes without closing its connections would otherwise be waited on for a quarter of an hour.
+const QUERY_MS = 60_000;
+// Longer than a proxy keeps an idle connection, so that it never reuses one as this end closes it.
+const KEEP_ALIVE_MS = 76_000;
 const DRAIN_MS = 10_000;
 
 export async function startServer(options: ServerOptions) {
   const { log, clock, push, cards, limitAddresses = true } = options;
-  const pool = openPool(options.databaseUrl, log, options.databaseConnections);
-  // Longer than a proxy keeps an idle connection, so that it never reuses one as this end closes it.
-  const http = createServer({ keepAliveTimeout: 76_000 });
-  try {
-    await migrateDatabase({ pool, log }, migrationsFolder);
-    await once(http.listen(options.port, options.host), 'listening');
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
+  const patient = openPool(options.databaseUrl, log, 2);
+  await migrateDatabase({ pool: patient, log }, migrationsFolder).finally(() => patient.end());
 
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  await once(http.listen(options.port, options.host), 'listening');
+  const pool = openPool(options.databaseUrl, log, options.databaseConnections, QUERY_MS);
   const url = `http://${options.host ?? 'localhost'}:${(http.address() as AddressInfo).port}`;
   const stopping = new AbortController();
   const services: Services = {

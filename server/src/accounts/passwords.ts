@@ -15,6 +15,9 @@ const COST = 10;
 // Node has four threads for hashing, files and DNS alike. Two are left for the rest.
 const inTurn = pLimit(2);
 
+// A check counts as a wrong guess until it passes, so a burst of right ones must not all be under way together.
+const fewAtOnce = pLimit(4);
+
 // Compared against when there is no account, so that the answer takes as long either way.
 const nobodysHash = bcrypt.genSaltSync(COST).padEnd(60, '.');
 
@@ -28,9 +31,9 @@ interface Attempt {
 }
 
 export const requirePassword = (ctx: Context, { account, password, hash }: Attempt, refusal: () => Refusal) =>
-  inTurn(() =>
+  fewAtOnce(() =>
     limitGuesses(ctx, 'wrongPassword', account, async () => {
-      const matches = await bcrypt.compare(password, hash ?? nobodysHash);
+      const matches = await inTurn(() => bcrypt.compare(password, hash ?? nobodysHash));
       // bcrypt reads no further than its limit, so anything longer would pass on its beginning alone.
       if (!matches || Buffer.byteLength(password) > limits.passwordBytes) throw refusal();
     }),

@@ -4,6 +4,7 @@ import { agencySignature } from '../agency/agency';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/database';
 import type { Visitor } from '../platform/handlers';
+import { lockCaller } from '../platform/locks';
 import { sendMail } from '../platform/mail';
 import { enqueue, type Delivery } from '../platform/queue';
 import { forgive, limitGuesses, spend } from '../platform/rateLimits';
@@ -54,6 +55,8 @@ export async function requestResetCode(ctx: Context, { address }: Visitor, { ema
 async function redeemCode(ctx: Context, { email, code, password }: Parsed<'resetPassword'>) {
   const passwordHash = await hashPassword(password);
   return transact(ctx, async (tx) => {
+    // Waits for any write of a session that is about to be ended, which could otherwise undo the reset.
+    for (const { id } of await findByEmail(tx, { email })) await lockCaller(tx, id);
     const [user] = await tx.db
       .update(users)
       .set({ passwordHash, ...noResetCode })

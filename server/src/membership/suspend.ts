@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context, Transaction } from '../platform/context';
 import { readLocked } from '../platform/locks';
 import { conflict } from '../platform/refusal';
-import { waits } from '../schema';
+import { rememberedAnswers, waits } from '../schema';
 import { setTutorStatus } from '../tutors/approval';
 import { readTutor } from '../tutors/profile';
 import { findCommitments, peopleCommitted, unwind } from './commitments';
@@ -20,6 +20,7 @@ export async function suspendTutor(tx: Transaction, tutorId: string, reason: str
   if ((await readTutor(tx, tutorId)).status !== 'approved')
     throw conflict('not_approved', 'Only an approved tutor can be suspended.');
   await setTutorStatus(tx, tutorId, 'suspended', reason);
+  await tx.db.delete(rememberedAnswers).where(eq(rememberedAnswers.userId, tutorId));
   await tx.db.delete(waits).where(eq(waits.tutorId, tutorId));
   await unwind(
     tx,

@@ -6,10 +6,11 @@ import type { Context, Database, Services, Transaction } from './context';
 
 export const wrap = (client: pg.Pool | pg.PoolClient): Database => drizzle({ client, casing: 'snake_case' });
 
-export function openPool(url: string, log: Logger, max = 10) {
+export function openPool(url: string, log: Logger, max = 10, queryTimeoutMs?: number) {
   const pool = new pg.Pool({
     connectionString: url,
     max,
+    query_timeout: queryTimeoutMs,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
@@ -61,17 +62,24 @@ export function only<Row>([row]: Row[]) {
   return row;
 }
 
-/** The name of the constraint that refused a write, if one did. */
-export function violated(error: unknown) {
+/** Drizzle wraps the driver's error, and a raw statement does not. */
+function databaseError(error: unknown) {
   const cause = error instanceof Error && error.cause ? error.cause : error;
-  return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+  return cause instanceof pg.DatabaseError ? cause : undefined;
 }
+
+/** The name of the constraint that refused a write, if one did. */
+export const violated = (error: unknown) => databaseError(error)?.constraint;
 
 /** Thrown to have a transaction rolled back and run again. */
 export class Restart extends Error {}
 
+// The locks rule deadlock out for lessons and money, but two people can still swap addresses at the same instant.
+const DEADLOCK = '40P01';
+
 // A constraint named `…_drawn` guards a random code, which a second attempt draws afresh.
-const deservesRestart = (error: unknown) => error instanceof Restart || violated(error)?.endsWith('_drawn');
+const deservesRestart = (error: unknown) =>
+  error instanceof Restart || violated(error)?.endsWith('_drawn') || databaseError(error)?.code === DEADLOCK;
 const MOST_ATTEMPTS = 20;
 
 // Drizzle's own transactions make a new session each time, which would lose the prepared queries.

@@ -27,7 +27,8 @@ export function readCursor<Position>(cursor: string | undefined, position: z.Zod
   }
 }
 
-export const timeAndId = z.tuple([values.instant, values.id]);
+export const cursorTime = values.instant.transform((text) => new Date(text).toISOString());
+export const timeAndId = z.tuple([cursorTime, values.id]);
 const rowNumber = z.int().nonnegative();
 
 /** For lists that run down a rising number. */

@@ -1,5 +1,6 @@
 import { counted } from '@chalkhour/contract';
 import { lt } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rateLimits } from '../schema';
 import type { Context } from './context';
@@ -40,10 +41,18 @@ const limiterFor = ({ pool, limitAddresses }: Context, rate: Rate) =>
       })
     : undefined;
 
+/** One IPv6 subscriber has a whole /64 of addresses to try from. */
+function subscriberAt(address: string) {
+  const bytes = ipaddr.process(address).toByteArray();
+  return bytes.slice(0, 8).join('.');
+}
+
+const countedAs = (ctx: Context, key: string) => digest(ctx, ipaddr.isValid(key) ? subscriberAt(key) : key);
+
 /** Counts one use. Call it outside a transaction: it needs a connection of its own, so that a refusal still counts. */
 export async function spend(ctx: Context, rate: Rate, key: string) {
   try {
-    await limiterFor(ctx, rate)?.consume(digest(ctx, key));
+    await limiterFor(ctx, rate)?.consume(countedAs(ctx, key));
   } catch (error) {
     throw error instanceof RateLimiterRes ? new TooOften(Math.max(1, Math.ceil(error.msBeforeNext / 1000))) : error;
   }
@@ -53,12 +62,12 @@ export async function spend(ctx: Context, rate: Rate, key: string) {
 export async function limitGuesses<Result>(ctx: Context, rate: Rate, key: string, attempt: () => Promise<Result>) {
   await spend(ctx, rate, key);
   const result = await attempt();
-  await limiterFor(ctx, rate)?.reward(digest(ctx, key));
+  await limiterFor(ctx, rate)?.reward(countedAs(ctx, key));
   return result;
 }
 
 export async function forgive(ctx: Context, rate: Rate, key: string) {
-  await limiterFor(ctx, rate)?.delete(digest(ctx, key));
+  await limiterFor(ctx, rate)?.delete(countedAs(ctx, key));
 }
 
 export async function forgetOldCounts({ db }: Context) {

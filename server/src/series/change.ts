@@ -11,8 +11,14 @@ import { conflict } from '../platform/refusal';
 import { dayOf } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { announceSeries } from './announce';
-import { lockWithLessons, readSeries, readWithLessons, showSeries, type SeriesWithLessons } from './records';
-import { alreadyDecided } from './resume';
+import {
+  alreadyDecided,
+  lockWithLessons,
+  readSeries,
+  readWithLessons,
+  showSeries,
+  type SeriesWithLessons,
+} from './records';
 import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
 
 async function planChange(

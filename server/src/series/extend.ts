@@ -14,7 +14,7 @@ import { series } from '../schema';
 import { noNoticeOrGap, requireCalendar } from '../slots/calendar';
 import { announceSeries } from './announce';
 import { announceMisses, isMiss, shortDatesOf } from './misses';
-import { selectSeries, type SeriesRecord } from './records';
+import { alreadyDecided, selectSeries, standingLessons, type SeriesRecord } from './records';
 
 const MISSES_THAT_STOP = 2;
 
@@ -24,7 +24,8 @@ async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<Se
   const start = clock.instantAt(day, weekly.startMin);
   // Active series never overlap, so the only reservation on this time is the series' own.
   const calendar = { ...(await requireCalendar(tx, weekly.tutorId, start)), ...noNoticeOrGap, reserved: [] };
-  const plan = await planLessons(tx, weekly, [{ start, seriesDate: weekly.nextDate }], { calendar });
+  const decided = alreadyDecided({ weekly, lessons: await standingLessons(tx, weekly.id) }, day);
+  const plan = await planLessons(tx, weekly, [{ start, seriesDate: weekly.nextDate, outcome: decided }], { calendar });
   await savePlan(tx, plan, weekly.id);
   await announceMisses(tx, plan, weekly);
 

@@ -9,7 +9,7 @@ import type { Unsent, Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
 import { whole } from '../platform/paging';
 import { found, objection, openActions, type Rules } from '../platform/refusal';
-import { dayOf, weekdayOf, weeklyFrom } from '../platform/time';
+import { dateOf, dayOf, mondayOf, weekdayOf, weeklyFrom, type Day } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { bookings, series, students, tutors } from '../schema';
 
@@ -60,15 +60,23 @@ export const readSeries = async (ctx: Context, viewer: Viewer, id: string) =>
 // By its week as well as its start, since a lesson may have been moved well ahead of its week.
 const findStanding = prepared((db) =>
   selectLessons(db).where(sql`${bookings.seriesId} = ${param('id')} and ${bookings.status} <> 'cancelled'
-    and (${bookings.start} > ${param('now')} or ${bookings.seriesDate} >= ${param('now')}::timestamptz::date)`),
+    and (${bookings.start} > ${param('now')} or ${bookings.seriesDate} >= ${param('now')}::timestamptz::date - 1)`),
 );
 
-/** A series with the lessons of its present and coming weeks. */
+/** The lessons of a series' present and coming weeks. */
+export const standingLessons = (ctx: Context, id: string) => findStanding(ctx, { id, now: ctx.now });
+
 export const readWithLessons = async (ctx: Context, viewer: Viewer, id: string) => ({
   weekly: await readSeries(ctx, viewer, id),
-  lessons: await findStanding(ctx, { id, now: ctx.now }),
+  lessons: await standingLessons(ctx, id),
 });
 export type SeriesWithLessons = Awaited<ReturnType<typeof readWithLessons>>;
+
+/** A skipped week stays skipped, also when the lesson has since moved to another day of the week. */
+export function alreadyDecided({ weekly, lessons }: SeriesWithLessons, day: Day) {
+  if (lessons.some(({ seriesDate }) => seriesDate === dateOf(day))) return 'already_booked';
+  return weekly.skippedDates.some((date) => mondayOf(dayOf(date)) === mondayOf(day)) ? 'skipped' : undefined;
+}
 
 /** Locks everyone who pays for any of it, or would if this user took it up. */
 export const lockWithLessons = (tx: Transaction, viewer: Viewer, id: string) =>

@@ -6,11 +6,12 @@ import { say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import type { Caller, Viewer } from '../platform/handlers';
 import { raise } from '../platform/refusal';
-import { dateOf, dayOf, hoursAfter, mondayOf, type Day } from '../platform/time';
+import { dayOf, hoursAfter } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { announceSeries } from './announce';
 import { isMiss } from './misses';
 import {
+  alreadyDecided,
   lockWithLessons,
   nextStartAfter,
   readSeries,
@@ -20,12 +21,6 @@ import {
   type SeriesWithLessons,
 } from './records';
 import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
-
-/** A skipped week stays skipped, also when the lesson has since moved to another day of the week. */
-export function alreadyDecided({ weekly, lessons }: SeriesWithLessons, day: Day) {
-  if (lessons.some(({ seriesDate }) => seriesDate === dateOf(day))) return 'already_booked';
-  return weekly.skippedDates.some((date) => mondayOf(dayOf(date)) === mondayOf(day)) ? 'skipped' : undefined;
-}
 
 /** A series that misses every week would only keep its slot from others. */
 function objectionToAllMissed({ dates }: Plan) {

@@ -74,7 +74,8 @@ export function whyNotFree(diary: Diary, start: Date, durationMin: number) {
   const clock = wallClock(diary.timezone);
   const days: Days = [clock.dayAt(start), clock.dayAt(minutesAfter(start, durationMin - 1))];
   const wanted = { windows: [lessonSpan(start, durationMin)], durationMin };
-  const fitsIn = (hours: Diary) => firstFit(freeTime(hours, days), wanted, 0) !== undefined;
+  // A clock change can push the edge of a block into the next day.
+  const fitsIn = (hours: Diary) => firstFit(freeTime(hours, [days[0] - 1, days[1] + 1]), wanted, 0) !== undefined;
 
   if (fitsIn(diary)) return undefined;
   if (diary.blockedDates.some((date) => days.includes(dayOf(date)))) return 'blocked';

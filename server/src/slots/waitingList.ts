@@ -6,6 +6,7 @@ import { say, spell } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import { only, param, prepared, transact } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
+import { lockPeople } from '../platform/locks';
 import { whole } from '../platform/paging';
 import { SWEEP_BATCH, sweepRows, type Sweep } from '../platform/queue';
 import { badField, conflict, notFound } from '../platform/refusal';
@@ -34,6 +35,7 @@ export async function createWait(tx: Transaction, { id: userId }: Viewer, wait: 
   const wanted = toWanted(wait, tx.now);
   if (wait.endMin - wait.startMin < wait.durationMin)
     throw badField('endMin', 'Choose hours that a whole lesson fits in');
+  await lockPeople(tx, [userId, wait.tutorId]);
   const [slot] = await freeSlots(tx, wait.tutorId, wanted);
   if (slot) throw conflict('already_free', spell(say`No need to wait: this tutor is free on ${slot}.`, wait.timezone));
 
@@ -73,6 +75,7 @@ export const tellThoseWaiting: Sweep = {
       if (!listing || slot === undefined) return;
 
       await transact(ctx, async (tx) => {
+        await lockPeople(tx, [wait.userId, wait.tutorId]);
         // Of two servers sweeping at once, the one that deletes the row sends the notice.
         if (!(await end(tx)).rowCount) return;
         const start = instantOf(slot);

@@ -1,16 +1,16 @@
-import { values, type LedgerLine, type Parsed } from '@chalkhour/contract';
+import type { LedgerLine, Parsed } from '@chalkhour/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { nameOf } from '../accounts/household';
 import type { Context } from '../platform/context';
 import { param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
-import { PAGE_PROBE, readCursor, toPage } from '../platform/paging';
+import { cursorTime, PAGE_PROBE, readCursor, toPage } from '../platform/paging';
 import { bookings, ledger, purchases } from '../schema';
 
 export const shownInHistory = sql`ledger.type not in ('hold', 'release')`;
 
-const position = z.tuple([values.instant, z.int()]);
+const position = z.tuple([cursorTime, z.int()]);
 
 const findLines = prepared((db) => {
   const { id, amount, createdAt, bookingId, purchaseId, reason } = ledger;
