@@ -5,6 +5,8 @@ export * from './lessons';
 export * from './messages';
 export * from './money';
 export * from './notices';
+export * from './office';
 export * from './rateLimits';
+export * from './transfers';
 export * from './tutors';
 export * from './waits';

@@ -1,0 +1,42 @@
+import chardet from 'chardet';
+import type { DecimalMark } from './amounts';
+import { guessColumns, type Columns } from './columns';
+import { dateOrderOf, decimalMarkOf } from './conventions';
+import type { DateOrder } from './dates';
+import { readLines } from './lines';
+import { readTable } from './table';
+
+/** What a person has said about a file. The rest is worked out from it. */
+export interface Choices {
+  encoding?: string;
+  columns?: Columns;
+  dateOrder?: DateOrder;
+  decimalMark?: DecimalMark;
+}
+
+export interface StatementFile {
+  file: Buffer;
+  encoding: string;
+}
+
+export const withEncoding = (file: Buffer): StatementFile => ({ file, encoding: String(chardet.detect(file)) });
+
+/** Reads a bank's CSV file. It has no `contents` until every column is known and nothing can be read two ways. */
+export function readStatement({ file, encoding }: StatementFile, choices: Choices, agencyCurrency: string, now: Date) {
+  const table = readTable(file, choices.encoding ?? encoding);
+  const columns = choices.columns ?? guessColumns(table);
+  const { date, amount } = columns;
+  if (date === undefined || amount === undefined || columns.text.length === 0) return { table, columns };
+
+  const [dates, amounts] = [dateOrderOf(table.rows, date, now), decimalMarkOf(table.rows, amount)];
+  const [dateOrder, decimalMark] = [dates.way ?? choices.dateOrder, amounts.way ?? choices.decimalMark];
+  return {
+    table,
+    columns,
+    ambiguousDate: dates.ambiguity,
+    ambiguousAmount: amounts.ambiguity,
+    contents:
+      dateOrder && decimalMark && readLines(table, { ...columns, amount, dateOrder, decimalMark }, agencyCurrency),
+  };
+}
+export type Reading = ReturnType<typeof readStatement>;

@@ -1,0 +1,111 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { badField } from '../../platform/refusal';
+import { looksLikeAmount } from './amounts';
+import { looksLikeDate } from './dates';
+import { kindOfHeading } from './headings';
+
+export const MOST_ROWS = 50_000;
+export const MOST_COLUMNS = 100;
+const LONGEST_ROW = 20_000;
+/** How many rows a guess about the layout looks at. */
+export const SAMPLE_ROWS = 60;
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+export interface Table {
+  /** What stands above the headings. */
+  titles: string[];
+  /** One for each column, blank if the file has none. */
+  headings: string[];
+  rows: Row[];
+}
+
+const notAStatement = () =>
+  badField('file', 'This file has no rows with a date and an amount. Download the statement from your bank as CSV.');
+
+/** One line of plain text, without the odd spaces and control characters that exports leave. */
+export const tidy = (cell: string) =>
+  cell
+    .normalize('NFKC')
+    .replace(/[\u200B\u200E\u200F\u00AD\uFEFF]/g, '')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+
+function parseRows(text: string, delimiter: string, most: number): Row[] {
+  return parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    ignore_last_delimiters: MOST_COLUMNS,
+    max_record_size: LONGEST_ROW,
+    to: most,
+  }).map((record, index) => {
+    const cells = record.map(tidy);
+    return { number: index + 1, cells: cells.slice(0, cells.findLastIndex(Boolean) + 1) };
+  });
+}
+
+const isTransaction = ({ cells }: Row) =>
+  cells.some(looksLikeDate) && cells.some((cell) => looksLikeAmount(cell) && !looksLikeDate(cell));
+
+const hasFigures = ({ cells }: Row) => cells.some((cell) => /^\P{L}*\d/u.test(cell) || looksLikeDate(cell));
+
+function isHeadingRow(row: Row) {
+  const kinds = row.cells.map(kindOfHeading);
+  return kinds.includes('date') && (kinds.includes('amount') || kinds.includes('moneyIn')) && !hasFigures(row);
+}
+
+/** The right separator is the one under which the file looks most like a statement. */
+function likeliestDelimiter(text: string) {
+  const opening = text.slice(0, LONGEST_ROW / 4).replaceAll('"', '');
+  const fit = (delimiter: string) =>
+    parseRows(opening, delimiter, SAMPLE_ROWS).filter((row) => isTransaction(row) || isHeadingRow(row)).length;
+  const [best] = [',', ';', '\t', '|'].map((mark) => ({ mark, fit: fit(mark) })).sort((a, b) => b.fit - a.fit);
+  if (!best?.fit) throw notAStatement();
+  return best.mark;
+}
+
+function readRows(text: string) {
+  try {
+    const rows = parseRows(text, likeliestDelimiter(text), MOST_ROWS + 1);
+    if (rows.length <= MOST_ROWS) return rows.filter(({ cells }) => cells.length > 0);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const fault = error.code === 'CSV_QUOTE_NOT_CLOSED' ? 'has' : 'is too long, or has';
+    throw badField(
+      'file',
+      `Row ${Number(error.records) + 1} ${fault} a quotation mark that is never closed. Download the statement again.`,
+    );
+  }
+  throw badField('file', `A statement can have ${MOST_ROWS.toLocaleString('en')} rows. Download a shorter period.`);
+}
+
+/** Finds the table in a bank's file. */
+export function readTable(file: Buffer, encoding: string): Table {
+  if (!iconv.encodingExists(encoding)) throw notAStatement();
+  const all = readRows(iconv.decode(file, encoding));
+  const opening = all.slice(0, SAMPLE_ROWS);
+
+  const known = opening.findIndex(isHeadingRow);
+  const first = opening.findIndex(known < 0 ? isTransaction : (row, index) => index > known && hasFigures(row));
+  if (first < 0) throw notAStatement();
+  const rows = all.slice(first);
+  const width = Math.max(...opening.slice(first).map(({ cells }) => cells.length));
+
+  // Headings in an unknown language are the row above the first transaction, if it is as wide.
+  const top = known >= 0 ? known : first - Number((all[first - 1]?.cells.length ?? 0) >= width);
+  const headingRows = all.slice(top, first).map(({ cells }) => cells);
+  const length = headingRows.length > 0 ? Math.max(...headingRows.map((cells) => cells.length)) : width;
+  return {
+    titles: all.slice(0, top).map(({ cells }) => cells.join(' ')),
+    headings: Array.from({ length }, (_, column) => tidy(headingRows.map((cells) => cells[column]).join(' '))),
+    rows,
+  };
+}

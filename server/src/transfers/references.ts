@@ -1,0 +1,18 @@
+import { REFERENCE_LENGTH } from '../purchases/buy';
+
+/** "K7M4-QX9T", as the payer saw it. */
+export const spellReference = (paymentRef: string) => `${paymentRef.slice(0, 4)}-${paymentRef.slice(4)}`;
+
+/** Whatever in a text could be a reference: whole words that come to its length, case, spaces and hyphens apart. */
+export function possibleReferences(text: string) {
+  const found = new Set<string>();
+  for (const phrase of text.toUpperCase().split(/[^\p{L}\p{N}\p{Pd}−\s]/u)) {
+    const words = phrase.match(/[\p{L}\p{N}]+/gu) ?? [];
+    for (let first = 0; first < words.length; first++) {
+      let joined = '';
+      for (let next = first; next < words.length && joined.length < REFERENCE_LENGTH; next++) joined += words[next];
+      if (joined.length === REFERENCE_LENGTH) found.add(joined);
+    }
+  }
+  return [...found];
+}
