@@ -4,6 +4,7 @@ import { calendarRouter } from './exports/calendarFeed';
 import { downloadRouter } from './exports/downloads';
 import { handlers } from './handlers';
 import { unsubscribeRouter } from './notices/subscriptions';
+import { officeRouter } from './office/router';
 import { apiRouter } from './platform/api';
 import type { Services } from './platform/context';
 import { answerFailures, logRequests, securityHeaders } from './platform/http';
@@ -34,6 +35,7 @@ export function createSite(services: Services, { trustedProxies = 0, webRoot, mo
   site.use('/calendar', calendarRouter(services));
   site.use('/download', downloadRouter(services));
   site.use('/unsubscribe', unsubscribeRouter(services));
+  site.use(officeRouter(services));
   site.use(apiRouter(services, handlers, authenticate));
   if (moreRoutes) site.use(moreRoutes(services));
   if (webRoot) site.use(webAppRouter(webRoot));
