@@ -26,7 +26,6 @@ const light = {
   red: '#C62828',
   redSoft: '#FFEBEE',
   scrim: '#00000066',
-  pressed: '#80909A40',
 };
 
 const dark: Palette = {

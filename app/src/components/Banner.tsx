@@ -31,7 +31,7 @@ export function Banner({ tone = 'amber', icon, text, action }: Props) {
     >
       <Row gap={10} style={styles.words}>
         <Icon name={icon ?? icons[tone]} colour={colour} />
-        <Text kind="lead" colour={colour} fill>
+        <Text kind="detail" colour={colour} fill>
           {text}
         </Text>
       </Row>

@@ -82,7 +82,8 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     button: {
       minHeight: 50,
-      paddingHorizontal: 14,
+      minWidth: 100,
+      paddingHorizontal: 12,
       paddingVertical: 8,
       borderRadius: 8,
       borderWidth: 1,

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { columnWidth, largeText, target, themed } from '@/theme';
-import { Row, Strip } from './Layout';
+import { Grid, Row, Strip } from './Layout';
 import { Labelled, type LabelledProps } from './Section';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
@@ -65,24 +65,33 @@ export function Chips<Value>({ label, options, value, onChange, scroll, unlabell
   );
 }
 
-export function MultiChips<Value>({ options, value = [], onChange, ...labelled }: Choice<Value, Value[]>) {
+/** With `columns`, the chips are equal cells of a grid. */
+export function MultiChips<Value>({
+  options,
+  value = [],
+  onChange,
+  columns,
+  ...labelled
+}: Choice<Value, Value[]> & { columns?: number }) {
+  const toggle = (one: Value) =>
+    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
+  const group = {
+    role: 'group' as const,
+    'aria-label': labelled.label,
+    children: options.map((option) => (
+      <Chip
+        key={option.label}
+        role="checkbox"
+        shape={columns ? 'cell' : 'pill'}
+        label={option.label}
+        chosen={value.includes(option.value)}
+        onPress={() => toggle(option.value)}
+      />
+    )),
+  };
   return (
     <Labelled {...labelled}>
-      <Row wrap gap={8} role="group" aria-label={labelled.label}>
-        {options.map((option) => {
-          const chosen = value.includes(option.value);
-          const toggled = chosen ? value.filter((other) => other !== option.value) : [...value, option.value];
-          return (
-            <Chip
-              key={option.label}
-              role="checkbox"
-              label={option.label}
-              chosen={chosen}
-              onPress={() => onChange(toggled)}
-            />
-          );
-        })}
-      </Row>
+      {columns ? <Grid columns={columns} gap={3} {...group} /> : <Row wrap gap={8} {...group} />}
     </Labelled>
   );
 }

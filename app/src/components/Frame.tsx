@@ -44,7 +44,7 @@ export function Frame({ title, subtitle, actions, footer, children }: FrameProps
         </Row>
         {children}
         {footer && (
-          <Column gap={4} style={styles.footer}>
+          <Column gap={8} style={styles.footer}>
             {footer}
           </Column>
         )}

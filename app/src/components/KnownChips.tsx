@@ -1,5 +1,7 @@
+import { useWindowDimensions } from 'react-native';
 import { shortWeekday, weekdays } from '@/lib/time';
 import { useRead } from '@/store/useRead';
+import { largeText } from '@/theme';
 import { Chips, MultiChips, optionsOf } from './Chips';
 import type { ControlProps } from './Field';
 import { Loaded } from './ReadStates';
@@ -15,5 +17,8 @@ export function LevelChips(field: ControlProps<string | undefined>) {
 
 export function WeekdayChips({ except, ...field }: ControlProps<number[]> & { label: string; except?: number }) {
   const offered = weekdays.filter((weekday) => weekday !== except);
-  return <MultiChips options={optionsOf(offered, shortWeekday)} {...field} />;
+  const fitInOneLine = useWindowDimensions().width >= 370 && !largeText;
+  return (
+    <MultiChips columns={fitInOneLine ? offered.length : 4} options={optionsOf(offered, shortWeekday)} {...field} />
+  );
 }

@@ -48,7 +48,7 @@ export function LessonRow({ lesson, dated, badge: ownBadge }: Props) {
   return (
     <Card
       row={!largeText}
-      aria-label={`${title}, ${longDay(lesson.start)} ${time(lesson.start)}, ${detail}, ${badge.label}`}
+      accessibilityHint={longDay(lesson.start)}
       onPress={() => stack.push('Lesson', { id: lesson.id })}
       style={styles.card}
     >

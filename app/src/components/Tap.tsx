@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { usePalette } from '@/theme';
+import { Platform, Pressable, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
 export interface TapProps extends AccessibilityProps {
   onPress(): void;
@@ -10,8 +8,8 @@ export interface TapProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-/** Anything that can be pressed. */
-export function Tap({ role = 'button', onPress, children, ...props }: TapProps) {
+/** Anything that can be pressed. Each of Paper's touchables would bring 1.3 MB of Material icons with it. */
+export function Tap({ role = 'button', onPress, style, ...props }: TapProps) {
   // react-native-web lets Space press buttons only.
   function onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
     if (event.nativeEvent.key !== ' ' || props.disabled) return;
@@ -19,15 +17,14 @@ export function Tap({ role = 'button', onPress, children, ...props }: TapProps) 
     onPress();
   }
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role={role}
-      rippleColor={usePalette().pressed}
       onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...props}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -59,7 +59,8 @@ const linksFrom = (initialRouteName: keyof StackParams): LinkingOptions<StackPar
 });
 
 export const signedInLinks = linksFrom('Tabs');
-export const signedOutLinks = linksFrom('Welcome');
+// A link that reaches a signed-out phone is kept for later, not followed.
+export const signedOutLinks = { ...linksFrom('Welcome'), filter: () => false };
 
 /** The screens of a link that was opened while signed out, to show once the user has signed in. */
 export function useLinkAwaitingSignIn() {

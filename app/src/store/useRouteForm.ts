@@ -1,4 +1,5 @@
 import { routes, type Input, type Output, type RouteName } from '@chalkhour/contract';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -6,6 +7,7 @@ import {
   type FieldValues,
   type Path,
   type Resolver,
+  type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWrite, type Outcomes } from './useWrite';
@@ -22,6 +24,31 @@ export function zodResolver<Typed extends FieldValues, Checked>(
   };
 }
 
+/** A form can open on cached values. Until it is edited, it follows the fresh ones, so that it never saves old over new. */
+function useFreshDefaults<Values extends FieldValues>(
+  form: UseFormReturn<Values, unknown, Values>,
+  defaults: DefaultValues<Values>,
+) {
+  const edited = useRef(false);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ type }) {
+          if (type === 'change') edited.current = true;
+        },
+      }),
+    [subscribe],
+  );
+
+  const fresh = JSON.stringify(defaults);
+  const follow = useEffectEvent(() => {
+    if (!edited.current && JSON.stringify(form.getValues()) !== fresh) form.reset(defaults, { keepFieldsRef: true });
+  });
+  useEffect(() => follow(), [fresh]);
+}
+
 /** A form for one route: checked by the contract's schema, with the server's own complaints beside their fields too. */
 export function useRouteForm<Name extends RouteName>(
   name: Name,
@@ -30,6 +57,7 @@ export function useRouteForm<Name extends RouteName>(
 ) {
   const schema = routes[name].input as z.ZodType as z.ZodType<Input<Name>>;
   const form = useForm<Input<Name>, unknown, Input<Name>>({ defaultValues, resolver: zodResolver(schema) });
+  useFreshDefaults(form, defaultValues);
   const ownFields = (fields = {}) =>
     Object.entries<string>(fields).filter(([field]) => field !== 'id' && field in defaultValues);
 

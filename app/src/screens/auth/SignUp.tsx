@@ -6,7 +6,7 @@ import { useRouteForm } from '@/store/useRouteForm';
 
 const roleWords = {
   parent: { name: 'Parent or guardian', does: 'Book and pay for your children’s lessons' },
-  student: { name: 'Student', does: 'Take lessons, on your own or linked to a parent' },
+  student: { name: 'Student', does: 'Take lessons and keep up with homework' },
   tutor: { name: 'Tutor', does: 'Offer your hours and teach' },
 };
 

@@ -1,7 +1,7 @@
 import { isOnline, type Booking } from '@chalkhour/contract';
 import { Badge, Button, Card, Column, ListRow, Row, RowGroup, Screen, statusBadges, Text } from '@/components';
 import { openWebLink } from '@/lib/links';
-import { longDay, relativeDay, timeSpan } from '@/lib/time';
+import { dayAndMonth, daysBetween, longDay, relativeDay, timeSpan } from '@/lib/time';
 import { capitalised, credits, placeName } from '@/lib/words';
 import { useStack, type ScreenProps } from '@/navigation/routes';
 import { useMe } from '@/store/session';
@@ -14,7 +14,7 @@ import { Proposal } from './lesson/Proposal';
 import { ReportOutcome } from './lesson/Report';
 
 const paymentWords = {
-  on_hold: 'Held until the lesson is marked',
+  on_hold: 'Set aside until the lesson has taken place',
   released: 'Released, not charged',
   charged: 'Charged',
   refunded: 'Refunded',
@@ -42,6 +42,7 @@ export function LessonDetail({ route }: ScreenProps<'Lesson'>) {
 
 function When({ lesson }: { lesson: Booking }) {
   const today = useToday();
+  const day = capitalised(relativeDay(lesson.start, today, longDay));
   const { meetingUrl } = lesson;
   return (
     <Card look="hero">
@@ -50,7 +51,7 @@ function When({ lesson }: { lesson: Booking }) {
           {lesson.level} {lesson.subject}
         </Text>
         <Text kind="figure" colour="onHero">
-          {capitalised(relativeDay(lesson.start, today, longDay))}
+          {Math.abs(daysBetween(today, lesson.start)) > 1 ? day : `${day}, ${dayAndMonth(lesson.start)}`}
         </Text>
         <Text colour="onHero">
           {timeSpan(lesson.start, lesson.durationMin)} · {lesson.durationMin} min

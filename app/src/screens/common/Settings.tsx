@@ -1,6 +1,5 @@
 import {
   Card,
-  Chevron,
   Hint,
   ListRow,
   Person,
@@ -33,11 +32,15 @@ export function Settings() {
 
   return (
     <Screen title="Settings">
-      <Card aria-label={`Edit profile: ${me.name}`} onPress={() => sheet.open('profile')}>
+      <Card onPress={() => sheet.open('profile')}>
         <Person
           name={me.name}
           detail={dotted(capitalised(me.role), me.role === 'student' && (me.level ?? 'Add your level'))}
-          end={<Chevron />}
+          end={
+            <Text kind="control" colour="accentText">
+              Edit
+            </Text>
+          }
         />
       </Card>
       {me.role === 'student' && <ParentLink />}

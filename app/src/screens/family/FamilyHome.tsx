@@ -69,6 +69,21 @@ export function FamilyHome() {
         </Card>
       )}
 
+      <Split>
+        {suggestion && (
+          <Tile
+            icon="repeat"
+            label="Book again"
+            onPress={() => stack.navigate('ConfirmBooking', againParams(suggestion))}
+          />
+        )}
+        {!suggestion && me.schedulingMode === 'self' && (
+          <Tile icon="link" label="Link parent" onPress={() => stack.navigate('Settings')} />
+        )}
+        {hasOwnWallet(me) && <Tile icon="add-circle-outline" label="Top up" onPress={() => stack.navigate('TopUp')} />}
+        <Tile icon="document-text-outline" label="Notes" onPress={() => stack.navigate('Notes')} />
+      </Split>
+
       <Section title="Next lessons">
         {next?.map((lesson) => (
           <LessonRow key={lesson.id} dated lesson={lesson} />
@@ -87,21 +102,6 @@ export function FamilyHome() {
           <NoteCard lesson={latestNote} />
         </Section>
       )}
-
-      <Split>
-        {suggestion && (
-          <Tile
-            icon="repeat"
-            label="Book again"
-            onPress={() => stack.navigate('ConfirmBooking', againParams(suggestion))}
-          />
-        )}
-        {!suggestion && me.schedulingMode === 'self' && (
-          <Tile icon="link" label="Link parent" onPress={() => stack.navigate('Settings')} />
-        )}
-        {hasOwnWallet(me) && <Tile icon="add-circle-outline" label="Top up" onPress={() => stack.navigate('TopUp')} />}
-        <Tile icon="document-text-outline" label="Notes" onPress={() => stack.navigate('Notes')} />
-      </Split>
     </HomeScreen>
   );
 }

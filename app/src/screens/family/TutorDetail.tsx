@@ -65,7 +65,7 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
             <SwitchRow
               icon="repeat"
               title="Repeat weekly"
-              detail={start ? `Keeps ${weeklyTime(start)}` : 'Keeps the same day and time every week'}
+              detail={start ? `Keeps ${weeklyTime(start)}` : 'Keeps the same time every week'}
               on={repeatWeekly}
               onChange={setRepeatWeekly}
             />

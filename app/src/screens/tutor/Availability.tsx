@@ -13,12 +13,12 @@ import {
   useSheet,
   WriteFailure,
 } from '@/components';
-import { daysAfter, hoursSpan, rangeName, shortDay, toRanges, weekdayName, weekdays, zoneName } from '@/lib/time';
+import { daysAfter, hoursSpan, rangeName, shortDay, toRanges, zoneName } from '@/lib/time';
 import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
 import { BlockDatesSheet, ExtraHoursSheet } from './availability/DateSheets';
-import { WeekdaySheet } from './availability/WeekdaySheet';
+import { Week } from './availability/Week';
 
 interface Props {
   offered: Offered;
@@ -50,30 +50,6 @@ export function Availability() {
         </>
       )}
     </Screen>
-  );
-}
-
-function Week({ offered }: Props) {
-  const sheet = useSheet<number>();
-  return (
-    <Section title="Every week">
-      <RowGroup>
-        {weekdays.map((weekday) => (
-          <ListRow
-            key={weekday}
-            title={weekdayName(weekday)}
-            detail={
-              offered.blocks
-                .filter((block) => block.weekday === weekday)
-                .map(hoursSpan)
-                .join(', ') || 'Not teaching'
-            }
-            onPress={() => sheet.open(weekday)}
-          />
-        ))}
-      </RowGroup>
-      {sheet.shown !== undefined && <WeekdaySheet offered={offered} weekday={sheet.shown} onClose={sheet.close} />}
-    </Section>
   );
 }
 

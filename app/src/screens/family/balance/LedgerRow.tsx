@@ -27,7 +27,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
     purchase?.packageName,
     type === 'purchase' && purchase && formatMoney(purchase.priceMinor, purchase.currency),
     line.reason,
-    relativeDay(line.createdAt, today, dayAndMonth),
+    relativeDay(lesson?.start ?? line.createdAt, today, dayAndMonth),
   );
   const id = bookingId ?? purchaseId;
   return (

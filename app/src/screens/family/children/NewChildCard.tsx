@@ -9,7 +9,7 @@ export function NewChildCard({ first }: { first: boolean }) {
     <EmptyState
       icon="link"
       title={first ? 'Link your first child' : 'Link another child'}
-      detail={`Your child finds their ${terms.linkCodeLength}-character code in Settings. Their other parent can give you one too.`}
+      detail={`Your child finds their ${terms.linkCodeLength}-character code in Settings. Or ask their other parent to invite you.`}
     >
       <WriteButton look="solid" label="Link child" onPress={() => sheet.open('link')} />
       <TextButton colour="accentText" label="Add a child who has no email" onPress={() => sheet.open('add')} />
