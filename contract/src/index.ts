@@ -59,7 +59,7 @@ export function toRequest<Name extends RouteName>(name: Name, input: Input<Name>
   const { method, path } = routes[name];
   const { id, ...fields }: Record<string, unknown> = input;
   const url = path.replace(':id', encodeURIComponent(String(id)));
-  if (method !== 'GET') return { method, url, body: fields };
+  if (method !== 'GET' && method !== 'DELETE') return { method, url, body: fields };
   const query = Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => `${key}=${encodeURIComponent(String(value))}`)

@@ -7,7 +7,7 @@ import { viewerColumns } from '../accounts/sessions';
 import { describe } from '../lessons/announce';
 import { selectLessons, type LessonRecord } from '../lessons/records';
 import { contextOf, type Context, type Services, type Transaction } from '../platform/context';
-import { only, param, prepared } from '../platform/database';
+import { instantParam, only, param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { lockPeople } from '../platform/locks';
 import { found } from '../platform/refusal';
@@ -52,7 +52,7 @@ const findSubscriber = prepared((db) =>
 );
 const findFeedLessons = prepared((db) =>
   selectLessons(db)
-    .where(and(concerns(bookings, param('userId')), gt(bookings.start, param('since'))))
+    .where(and(concerns(bookings, param('userId')), gt(bookings.start, instantParam('since'))))
     .orderBy(bookings.start),
 );
 

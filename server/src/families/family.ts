@@ -3,7 +3,7 @@ import { hasParent, parentsOf, whyNotBook } from '../accounts/household';
 import type { Context, Database, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
-import { lockPeople, readLocked } from '../platform/locks';
+import { lockThenRead, readLocked } from '../platform/locks';
 import { notAllowed, notFound } from '../platform/refusal';
 import { students, users } from '../schema';
 
@@ -37,10 +37,8 @@ export async function ownFamily(ctx: Context, { id }: Pick<Viewer, 'id'>, studen
   return family;
 }
 
-export async function lockOwnFamily(tx: Transaction, viewer: Viewer, studentId: string) {
-  await lockPeople(tx, [viewer.id, studentId]);
-  return ownFamily(tx, viewer, studentId);
-}
+export const lockOwnFamily = (tx: Transaction, viewer: Viewer, studentId: string) =>
+  lockThenRead(tx, [viewer.id, studentId], () => ownFamily(tx, viewer, studentId));
 
 /** Who books and who pays when this user books for this student, if they may. */
 export async function bookingParty(ctx: Context, viewer: Viewer, studentId: string) {
@@ -58,6 +56,5 @@ export async function bookingParty(ctx: Context, viewer: Viewer, studentId: stri
 export async function lockBookingParty(tx: Transaction, viewer: Viewer, studentId: string, others: string[]) {
   const read = () => bookingParty(tx, viewer, studentId);
   if (viewer.role === 'student') return readLocked(tx, read, ({ payerId }) => [studentId, payerId, ...others]);
-  await lockPeople(tx, [studentId, viewer.id, ...others]);
-  return read();
+  return lockThenRead(tx, [studentId, viewer.id, ...others], read);
 }

@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { seeingAs, selfAndChildren } from '../accounts/household';
 import { ownFamily } from '../families/family';
 import type { Context } from '../platform/context';
-import { param, prepared } from '../platform/database';
+import { instantParam, param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { NIL_ID, PAGE_PROBE, readCursor, timeAndId, toPage } from '../platform/paging';
 import { bookings } from '../schema';
@@ -11,7 +11,7 @@ import { selectLessons } from './records';
 import { showLesson } from './show';
 import { UNMARKED_DAYS } from './unmarked';
 
-const now = sql`${param('now')}::timestamptz`;
+const now = instantParam('now');
 const userId = sql`${param('userId')}::uuid`;
 const studentId = sql`${param('studentId')}::uuid`;
 
@@ -57,7 +57,7 @@ function prepareList(list: BookingList, scope: keyof typeof scopes) {
         sql`${bookings.id} = any (array(
           select listed.id from unnest(${owners}) owner (id), lateral (
             select id, starts_at from bookings listed
-            where ${owned} and ${which} and (starts_at, id) ${beyond} (${param('start')}, ${param('id')}) ${firstPage}
+            where ${owned} and ${which} and (starts_at, id) ${beyond} (${instantParam('start')}, ${param('id')}) ${firstPage}
           ) listed ${firstPage}))`,
       )
       .orderBy(sql`${bookings.start} ${direction}, ${bookings.id} ${direction}`),

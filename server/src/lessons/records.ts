@@ -3,7 +3,7 @@ import { concerns, hasParent, nameOf, seeingAs } from '../accounts/household';
 import type { Context, Database, Transaction } from '../platform/context';
 import { param, prepared, subquery } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
-import { lockPeople } from '../platform/locks';
+import { lockThenRead } from '../platform/locks';
 import { found } from '../platform/refusal';
 import { bookings, notes, reports, type Lesson, type SeriesRow } from '../schema';
 
@@ -60,8 +60,8 @@ export const peopleIn = ({ tutorId, studentId, payerId }: Pick<Lesson, 'tutorId'
 
 /** A lesson's people never change, so they can be read before they are locked. */
 export async function lockLesson(tx: Transaction, reader: Reader, id: string) {
-  await lockPeople(tx, peopleIn(found((await findPeople(tx, asking(reader, id)))[0], 'lesson')));
-  return readLesson(tx, reader, id);
+  const people = found((await findPeople(tx, asking(reader, id)))[0], 'lesson');
+  return lockThenRead(tx, peopleIn(people), () => readLesson(tx, reader, id));
 }
 
 export async function changeLesson(

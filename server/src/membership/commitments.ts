@@ -1,23 +1,34 @@
 import { and, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
-import { findLessons, peopleIn } from '../lessons/records';
+import { peopleIn, selectLessons } from '../lessons/records';
 import { announceCancelled, callOff } from '../lessons/settle';
 import type { Context, Transaction } from '../platform/context';
+import { instantParam, prepared } from '../platform/database';
 import { bookings, series } from '../schema';
 
 type Arrangement = typeof bookings | typeof series;
 
-/** The future lessons and the series that a condition on their people picks. */
-export const findCommitments = async (ctx: Context, whose: (table: Arrangement) => SQL | undefined) => ({
-  lessons: await findLessons(
-    ctx,
-    and(whose(bookings), sql`${bookings.status} = 'booked'`, gt(bookings.start, ctx.now)),
-  ),
-  series: await ctx.db
-    .select()
-    .from(series)
-    .where(and(whose(series), ne(series.state, 'ended'))),
-});
-export type Commitments = Awaited<ReturnType<typeof findCommitments>>;
+/** Prepares a reader of the future lessons and the series that a condition on their people picks. */
+export function commitmentsWhere(whose: (table: Arrangement) => SQL | undefined) {
+  const findLessons = prepared((db) =>
+    selectLessons(db)
+      .where(and(whose(bookings), sql`${bookings.status} = 'booked'`, gt(bookings.start, instantParam('now'))))
+      .orderBy(bookings.start),
+  );
+  const findSeries = prepared((db) =>
+    db
+      .select()
+      .from(series)
+      .where(and(whose(series), ne(series.state, 'ended'))),
+  );
+  return async (ctx: Context, people: Record<string, string | string[]>) => {
+    const [lessons, weekly] = await Promise.all([
+      findLessons(ctx, { ...people, now: ctx.now }),
+      findSeries(ctx, people),
+    ]);
+    return { lessons, series: weekly };
+  };
+}
+export type Commitments = Awaited<ReturnType<ReturnType<typeof commitmentsWhere>>>;
 
 export const peopleCommitted = (commitments: Commitments) =>
   [...commitments.lessons, ...commitments.series].flatMap(peopleIn);

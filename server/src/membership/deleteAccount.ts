@@ -1,17 +1,19 @@
 import type { Parsed, Role } from '@chalkhour/contract';
-import { eq, inArray, or } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { walletOf } from '../families/allowance';
 import { childRules, childrenOf, dependsOnOneParent } from '../families/children';
 import { ownFamily, readFamily } from '../families/family';
 import { notify } from '../notices/notify';
 import { say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
+import { param } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
 import { objection, raise } from '../platform/refusal';
 import { pendingPurchases } from '../purchases/records';
-import { costOfLeaving, findCommitments, peopleCommitted, unwind } from './commitments';
+import { commitmentsWhere, costOfLeaving, peopleCommitted, unwind } from './commitments';
 import { eraseUser } from './erase';
+import { tutorCommitments } from './suspend';
 import { dropLink } from './unlink';
 
 interface Leaver {
@@ -19,14 +21,16 @@ interface Leaver {
   role: Role;
 }
 
+const findPaidOrTaken = commitmentsWhere(
+  (table) =>
+    sql`(${table.payerId} = ${param('id')} or ${table.studentId} = any (array(select unnest(${param('takers')}::uuid[]))))`,
+);
+
 async function readTies(ctx: Context, { id, role }: Leaver) {
   const children = role === 'parent' ? await childrenOf(ctx, id) : [];
   const dependants = children.filter(dependsOnOneParent);
   const takers = [id, ...dependants.map(({ studentId }) => studentId)];
-  const readCommitments = () =>
-    findCommitments(ctx, (table) =>
-      role === 'tutor' ? eq(table.tutorId, id) : or(eq(table.payerId, id), inArray(table.studentId, takers)),
-    );
+  const readCommitments = () => (role === 'tutor' ? tutorCommitments(ctx, id) : findPaidOrTaken(ctx, { id, takers }));
   return {
     children,
     dependants,

@@ -1,15 +1,17 @@
 import { eq } from 'drizzle-orm';
 import type { Context, Transaction } from '../platform/context';
+import { param } from '../platform/database';
 import { readLocked } from '../platform/locks';
 import { conflict } from '../platform/refusal';
 import { rememberedAnswers, waits } from '../schema';
 import { setTutorStatus } from '../tutors/approval';
 import { readTutor } from '../tutors/profile';
-import { findCommitments, peopleCommitted, unwind } from './commitments';
+import { commitmentsWhere, peopleCommitted, unwind } from './commitments';
+
+const findGiven = commitmentsWhere((table) => eq(table.tutorId, param('tutorId')));
 
 /** What suspending a tutor would undo. */
-export const tutorCommitments = (ctx: Context, tutorId: string) =>
-  findCommitments(ctx, (table) => eq(table.tutorId, tutorId));
+export const tutorCommitments = (ctx: Context, tutorId: string) => findGiven(ctx, { tutorId });
 
 export async function suspendTutor(tx: Transaction, tutorId: string, reason: string) {
   const commitments = await readLocked(

@@ -7,18 +7,21 @@ import { noLinkCode } from '../families/linkCodes';
 import { isFreeToCancel } from '../lessons/rules';
 import { say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
+import { param } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
 import { found, raise } from '../platform/refusal';
 import { links, students } from '../schema';
-import { costOfLeaving, findCommitments, peopleCommitted, unwind } from './commitments';
+import { commitmentsWhere, costOfLeaving, peopleCommitted, unwind } from './commitments';
 import { forgetAnswersAbout } from './erase';
+
+const findPaidFor = commitmentsWhere((table) =>
+  and(eq(table.studentId, param('studentId')), eq(table.payerId, param('parentId'))),
+);
 
 async function readLink(ctx: Context, parentId: string, studentId: string) {
   const family = await ownFamily(ctx, { id: parentId }, studentId);
-  const { lessons, series } = await findCommitments(ctx, (table) =>
-    and(eq(table.studentId, studentId), eq(table.payerId, parentId)),
-  );
+  const { lessons, series } = await findPaidFor(ctx, { studentId, parentId });
   const undone = { series, lessons: lessons.filter((lesson) => isFreeToCancel(lesson, ctx.now)) };
   return { family, undone, goingAhead: lessons.length - undone.lessons.length };
 }

@@ -21,17 +21,18 @@ export interface Announcement {
 
 const changesPlans: NoticeKind[] = ['cancelled', 'moved', 'proposal', 'missed', 'reminder', 'top_up'];
 
+// Values wrapped in `select` are hidden from the planner, so that it keeps one plan.
 const insertNotices = statement<{ noticeId: string; userId: string; wantsEmail: boolean; tokens: string[] }>(`
   with reader as (
     select id, email_notices from users
-    where id = any ($1::uuid[] || array(select parent_id from links where $2 and student_id = $4))
+    where id = any ((select $1::uuid[]) || array(select parent_id from links where (select $2::boolean) and student_id = $4))
       and id is distinct from $3 and deleted_at is null),
   notice as (
     insert into notices (user_id, student_id, kind, title, body, target, created_at)
     select id, $4, $5, $6, $7, $8, $9 from reader
     returning id, user_id)
   select notice.id as "noticeId", reader.id as "userId", email_notices as "wantsEmail",
-    array(select push_token from sessions where $10 and user_id = reader.id and push_token is not null) as tokens
+    array(select push_token from sessions where (select $10::boolean) and user_id = reader.id and push_token is not null) as tokens
   from notice join reader on reader.id = notice.user_id`);
 
 /** Puts a notice in each inbox, and queues its push and email in the same transaction. */

@@ -10,6 +10,8 @@ export function openPool(url: string, log: Logger, max = 10, queryTimeoutMs?: nu
   const pool = new pg.Pool({
     connectionString: url,
     max,
+    // Queries sent together on one connection share a round trip, and still run in the order sent.
+    pipeline: true,
     query_timeout: queryTimeoutMs,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
@@ -27,6 +29,9 @@ export function openPool(url: string, log: Logger, max = 10, queryTimeoutMs?: nu
 
 /** Names a value in a prepared query. */
 export const param = sql.placeholder;
+
+/** The subquery hides the value from the planner, which would otherwise plan the query afresh for each one. */
+export const instantParam = (name: string) => sql`(select ${param(name)}::timestamptz)`;
 
 /** Nesting it also stops Drizzle from dropping its columns' table names in a one-table query. */
 export const subquery = <Value>(select: SQL) => sql<Value>`(${select})`;
@@ -93,8 +98,7 @@ export async function transact<Result>(ctx: Context, work: (tx: Transaction) => 
   try {
     for (let attempt = 1; ; attempt++) {
       try {
-        await client.query('begin');
-        const result = await work({ ...ctx, db, inTransaction: true });
+        const [, result] = await Promise.all([client.query('begin'), work({ ...ctx, db, inTransaction: true })]);
         await client.query('commit');
         return result;
       } catch (error) {

@@ -38,8 +38,7 @@ export async function recall<Answer>(ctx: Context, { sessionId, request }: Calle
 /** Runs a user's write in one transaction, and at most once for each request key. */
 export const writeOnce = <Answer>(ctx: Context, caller: Caller, write: (tx: Transaction) => Promise<Answer>) =>
   transact(ctx, async (tx) => {
-    await lockCaller(tx, caller.id);
-    const earlier = await recall<Answer>(tx, caller);
+    const [, earlier] = await Promise.all([lockCaller(tx, caller.id), recall<Answer>(tx, caller)]);
     if (earlier) return earlier.answer;
     const answer = await write(tx);
     const { request } = caller;

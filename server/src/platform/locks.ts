@@ -17,6 +17,9 @@ export const lockCaller = (tx: Transaction, userId: string) => take(tx, lockSpac
  */
 export const lockPeople = (tx: Transaction, ids: string[]) => take(tx, lockSpace.people, keysOf(ids));
 
+export const lockThenRead = async <State>(tx: Transaction, ids: string[], read: () => Promise<State>) =>
+  (await Promise.all([lockPeople(tx, ids), read()]))[1];
+
 /** For when it takes a read to learn whom to lock. Gives what that read says once they are locked. */
 export async function readLocked<State>(
   tx: Transaction,
@@ -24,8 +27,7 @@ export async function readLocked<State>(
   peopleIn: (state: State) => string[],
 ) {
   const locked = new Set(peopleIn(await read()));
-  await lockPeople(tx, [...locked]);
-  const state = await read();
+  const state = await lockThenRead(tx, [...locked], read);
   if (!peopleIn(state).every((id) => locked.has(id))) throw new Restart();
   return state;
 }
