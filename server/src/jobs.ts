@@ -5,6 +5,7 @@ import { chaseUnmarkedLessons } from './lessons/unmarked';
 import { mailNote } from './notes/mail';
 import { mailNotice, pushNotice } from './notices/deliveries';
 import { forgetOldNotices } from './notices/inbox';
+import { officeSweeps } from './office/sweeps';
 import { forgetOldAnswers } from './platform/idempotency';
 import type { Delivery, Sweep } from './platform/queue';
 import { forgetOldCounts } from './platform/rateLimits';
@@ -33,6 +34,7 @@ export const sweeps: Sweep[] = [
   remindOfLessons,
   chaseUnmarkedLessons,
   tellThoseWaiting,
+  ...officeSweeps,
   tidyUp,
   retryWaitingMessages,
 ];

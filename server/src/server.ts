@@ -11,7 +11,7 @@ import { openSmtp } from './platform/mail';
 import { migrateDatabase } from './platform/migrate';
 import type { CardProcessor, Clock, PushSender } from './platform/ports';
 import type { Sweep } from './platform/queue';
-import { runWorker } from './platform/worker';
+import { startWorker } from './platform/worker';
 import { createSite, type SiteOptions } from './site';
 
 export interface ServerOptions extends SiteOptions {
@@ -58,14 +58,14 @@ export async function startServer(options: ServerOptions) {
     stopping: stopping.signal,
   };
   http.on('request', createSite(services, options));
-  const working = runWorker(services, deliveries, options.sweeps);
+  const worker = await startWorker(services, deliveries, options.sweeps);
 
   /** Finishes the requests and jobs in hand, and takes no more. */
   async function stop() {
     stopping.abort();
     const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
     const closeAll = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-    await Promise.all([once(http.close(), 'close'), working]);
+    await Promise.all([once(http.close(), 'close'), worker.stop()]);
     clearInterval(closeIdle);
     clearTimeout(closeAll);
     await pool.end();

@@ -8,15 +8,7 @@ import type { Caller } from '../platform/handlers';
 import { allPages } from '../platform/paging';
 import { wallClock } from '../platform/zones';
 import { ledger } from '../schema';
-import { listLedger, shownInHistory } from '../wallet/history';
-
-const entries = {
-  purchase: 'Purchase',
-  bonus: 'Bonus credits',
-  charge: 'Lesson charge',
-  refund: 'Refund',
-  adjustment: 'Adjustment',
-};
+import { entryNames, listLedger, shownInHistory } from '../wallet/history';
 
 /** A month of the user's own ledger. Its balances include credits on hold, which are not yet spent. */
 export async function statementRows(
@@ -44,7 +36,7 @@ export async function statementRows(
     [`${month}-01`, 'Opening balance', null, null, null, null, null, opening],
     ...lines.map(({ createdAt, type, amount, reason, lesson, purchase }) => [
       clock.dateAt(createdAt),
-      entries[type],
+      entryNames[type],
       lesson ? spell(say`${lesson.subject}, ${lesson.start}`, owner.timezone) : (purchase?.packageName ?? reason),
       lesson?.studentName ?? null,
       lesson?.tutorName ?? null,

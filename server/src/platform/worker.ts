@@ -1,6 +1,5 @@
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, runMigrations, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { Logger, parseCronItems, run, runMigrations, type TaskList } from 'graphile-worker';
 import { contextOf, type Context, type Services } from './context';
 import { statement } from './database';
 import type { Delivery, Sweep } from './queue';
@@ -13,8 +12,6 @@ const schedules = {
 
 /** What the queue keeps of an SMTP server's final "no" to an address. */
 export const ADDRESS_REFUSED = 'The mail server refused the address';
-
-const RESTART_MS = 2000;
 
 const queueOptions = ({ pool, log }: Pick<Services, 'pool' | 'log'>) => ({
   pgPool: pool,
@@ -34,23 +31,7 @@ function anonymous(error: unknown) {
   );
 }
 
-/** A runner that loses the database at the wrong moment shuts itself down, so another takes its place. */
-async function keepRunning({ log, stopping }: Services, options: RunnerOptions) {
-  const stopped = once(stopping, 'abort');
-  while (!stopping.aborted) {
-    try {
-      const runner = await run(options);
-      await Promise.race([runner.promise, stopped]);
-      if (stopping.aborted) await runner.stop();
-    } catch (error) {
-      log.warn({ error }, 'the queue stopped');
-    }
-    await Promise.race([sleep(RESTART_MS, undefined, { ref: false }), stopped]);
-  }
-}
-
-/** Works until the server is stopping, and settles once the jobs in hand are done. */
-export function runWorker(services: Services, deliveries: Delivery[], sweeps: Sweep[]) {
+export async function startWorker(services: Services, deliveries: Delivery[], sweeps: Sweep[]) {
   const taskList: TaskList = {};
   const add = (name: string, work: (ctx: Context, payload: never) => Promise<void>) => {
     taskList[name] = (payload) =>
@@ -69,9 +50,20 @@ export function runWorker(services: Services, deliveries: Delivery[], sweeps: Sw
       return { task: name, match, options: { backfillPeriod, jobKey: name, maxAttempts: 5, priority: -1 } };
     }),
   );
-  // Unbatched, the queue records a job's end without awaiting it, and a failure to would end the process.
-  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-  return keepRunning(services, { ...queueOptions(services), taskList, parsedCronItems, preset, concurrency: 4 });
+  // The queue records a job's end without awaiting it. Losing the database just then must not end the process,
+  // and its batching, which does catch that failure, stops the worker for good instead.
+  const logUnheard = (error: unknown) => services.log.error({ error }, 'a failure went unhandled');
+  process.on('unhandledRejection', logUnheard);
+  const runner = await run({ ...queueOptions(services), taskList, parsedCronItems, concurrency: 4 });
+
+  return {
+    async stop() {
+      await runner.stop();
+      // A pool that is ending serves nobody who waits, and a message not recorded as sent would go twice.
+      while (services.pool.waitingCount > 0) await sleep(10);
+      process.off('unhandledRejection', logUnheard);
+    },
+  };
 }
 
 // The queue itself waits four hours for a killed worker, and up to six between tries. A send gives up within a

@@ -10,6 +10,14 @@ import { bookings, ledger, purchases } from '../schema';
 
 export const shownInHistory = sql`ledger.type not in ('hold', 'release')`;
 
+export const entryNames = {
+  purchase: 'Purchase',
+  bonus: 'Bonus credits',
+  charge: 'Lesson charge',
+  refund: 'Refund',
+  adjustment: 'Adjustment',
+};
+
 const position = z.tuple([cursorTime, z.int()]);
 
 const findLines = prepared((db) => {
