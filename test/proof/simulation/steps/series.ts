@@ -1,0 +1,40 @@
+import { dateOf, iso } from '../../support/wallTime';
+import { expectLesson, expectSeries } from '../compare';
+import * as model from '../model/series';
+
+const isActive = ({ state }) => state === 'active';
+
+/** `details` gives what the rule takes beside the series, and what the route does. */
+const onSeries = (suits, rule, route: string, details = () => [[], {}]) =>
+  async function (simulation) {
+    const { world, choose, check } = simulation;
+    const series = choose.mostly(world.series, (each) => suits(each) && !each.student.deleted && each.tutor.approved);
+    if (!series) return;
+    const user = choose.actorFor(series);
+    const [forRule, forRoute] = details(simulation, series);
+    await check(
+      () => rule(world, user, series, ...forRule),
+      (key) => user.api[route]({ id: series.id, ...forRoute }, key),
+      (lesson, reply) => (lesson ? expectLesson(lesson, reply, world) : expectSeries(series, reply)),
+    );
+  };
+
+function newTime({ random, choose }, series) {
+  const from = model.startOn(series, series.nextDay - 7 * random.between(-1, 5));
+  const start = choose.startWith(series.tutor);
+  return [[from, start], { from: iso(from), start: iso(start) }];
+}
+
+function missedDay({ random }, series) {
+  const day = random.pick(series.shortDays) ?? series.firstDay;
+  return [[day], { date: dateOf(day) }];
+}
+
+const hasMissedWeeks = ({ state, shortDays }) => state === 'active' && shortDays.length > 0;
+
+export const seriesSteps = {
+  endSeries: [20, onSeries(isActive, model.end, 'endSeries')],
+  resumeSeries: [20, onSeries((series) => !isActive(series), model.resume, 'resumeSeries')],
+  changeSeries: [25, onSeries(isActive, model.change, 'changeSeries', newTime)],
+  bookMissedWeek: [20, onSeries(hasMissedWeeks, model.bookMissedWeek, 'bookMissedWeek', missedDay)],
+};
