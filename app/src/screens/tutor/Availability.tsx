@@ -80,7 +80,9 @@ function Extras({ offered }: Props) {
   const today = useToday();
   const sheet = useSheet();
   const save = useWrite('saveAvailability', { done: 'Extra hours removed' });
-  const extras = offered.extraHours.filter(({ date }) => date >= daysAfter(today, -1));
+  const extras = offered.extraHours
+    .filter(({ date }) => date >= daysAfter(today, -1))
+    .sort((a, b) => a.date.localeCompare(b.date));
   return (
     <Section title="Extra hours" action={{ label: 'Add hours', onPress: () => sheet.open(true) }}>
       {extras.length === 0 && <Text kind="lead">Open more time on one date, without changing your week.</Text>}

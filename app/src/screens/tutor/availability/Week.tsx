@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chevron, ListRow, RowGroup, Section, useSheet } from '@/components';
 import { hoursSpan, weekdayName, weekdays, type Hours } from '@/lib/time';
 import { largeText, themed } from '@/theme';
-import { WeekdaySheet } from './WeekdaySheet';
+import { blocksOn, WeekdaySheet } from './WeekdaySheet';
 
 export function Week({ offered }: { offered: Availability }) {
   const sheet = useSheet<number>();
@@ -11,7 +11,7 @@ export function Week({ offered }: { offered: Availability }) {
     <Section title="Every week">
       <RowGroup>
         {weekdays.map((weekday) => {
-          const spans = offered.blocks.filter((block) => block.weekday === weekday);
+          const spans = blocksOn(weekday, offered.blocks);
           return (
             <ListRow
               key={weekday}

@@ -1,4 +1,4 @@
-import type { Availability } from '@chalkhour/contract';
+import type { Availability, Block } from '@chalkhour/contract';
 import { useState } from 'react';
 import {
   Chips,
@@ -19,6 +19,9 @@ interface Props extends Closable {
   weekday: number;
 }
 
+export const blocksOn = (weekday: number, blocks: Block[]) =>
+  blocks.filter((block) => block.weekday === weekday).sort((a, b) => a.startMin - b.startMin);
+
 /** Two hours, starting an hour after the day's last, or in the morning when the evening is full. */
 function hoursAfter(spans: Hours[]): Hours {
   if (spans.length === 0) return afterSchool;
@@ -29,7 +32,7 @@ function hoursAfter(spans: Hours[]): Hours {
 
 export function WeekdaySheet({ offered: { blocks }, weekday, onClose }: Props) {
   const save = useSaveHours(onClose);
-  const own = blocks.filter((block) => block.weekday === weekday);
+  const own = blocksOn(weekday, blocks);
   const [spans, setSpans] = useState<Hours[]>(own.length > 0 ? own : [afterSchool]);
   const [index, setIndex] = useState(0);
   const [copyTo, setCopyTo] = useState<number[]>([]);
