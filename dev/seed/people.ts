@@ -17,9 +17,9 @@ async function keepInCredit({ api }: Actor, atLeast: number) {
     await api.createPurchase({ packageId: termPack.id, method: 'card', cardToken: 'tok_ok' });
 }
 
-async function writeUp({ api }: Actor, { id, subject, status }: Booking, week: number) {
+async function writeUp({ api }: Actor, { id, subject }: Booking, week: number) {
   const absent = week === 11 && subject === 'Chemistry';
-  if (status !== 'held') await api.markBooking({ id, status: absent ? 'no_show' : 'held' });
+  await api.markBooking({ id, status: absent ? 'no_show' : 'held' });
   const choices = notes[subject] ?? [];
   const note = choices[week % choices.length];
   if (note && !absent) await api.saveNote({ id, ...note });
@@ -98,12 +98,14 @@ export async function seedPeople(server: DevServer) {
   await story.book(elena, { repeatWeekly, tutor: tom, student: sofia, start: at(0, 6, 11), subject: 'Physics' });
 
   async function catchUp(week: number, until: Date) {
+    server.clock.set(until);
+    const given: { tutor: Actor; lesson: Booking }[] = [];
     for (const tutor of [tom, ravi, ines, grace]) {
-      const { items } = await tutor.api.listBookings({ when: 'unfinished' });
-      for (const lesson of items.toReversed().filter(({ start }) => new Date(start) < until)) {
-        server.clock.set(hoursAfter(new Date(lesson.start), 2));
-        await writeUp(tutor, lesson, week);
-      }
+      for (const lesson of (await tutor.api.listBookings({ when: 'unfinished' })).items) given.push({ tutor, lesson });
+    }
+    for (const { tutor, lesson } of given.sort((a, b) => a.lesson.start.localeCompare(b.lesson.start))) {
+      server.clock.set(hoursAfter(new Date(lesson.start), 2));
+      await writeUp(tutor, lesson, week);
     }
   }
 
