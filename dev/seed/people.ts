@@ -31,9 +31,8 @@ async function clearInbox({ api }: Actor) {
 }
 
 /** Lives through the last few months, a week at a time, by the same requests that the app makes. */
-export async function seedPeople(server: DevServer) {
+export async function seedPeople(server: DevServer, today = new Date()) {
   const story = storiesOn(server);
-  const today = new Date();
   const firstMonday = mondayOf(london.dayAt(today)) - 7 * WEEKS_OF_HISTORY;
   const at = (week: number, weekday: number, hour: number) =>
     london.instantAt(firstMonday + 7 * week + weekday - 1, hour * 60).toISOString();
@@ -97,8 +96,11 @@ export async function seedPeople(server: DevServer) {
   });
   await story.book(elena, { repeatWeekly, tutor: tom, student: sofia, start: at(0, 6, 11), subject: 'Physics' });
 
-  async function catchUp(week: number, until: Date) {
-    server.clock.set(until);
+  // The last three days are left unmarked, so that a tutor's Home has something to finish.
+  const markedUntil = hoursAfter(today, -72);
+
+  async function catchUp(week: number, until = markedUntil) {
+    server.clock.set(until < markedUntil ? until : markedUntil);
     const given: { tutor: Actor; lesson: Booking }[] = [];
     for (const tutor of [tom, ravi, ines, grace]) {
       for (const lesson of (await tutor.api.listBookings({ when: 'unfinished' })).items) given.push({ tutor, lesson });
@@ -120,8 +122,7 @@ export async function seedPeople(server: DevServer) {
     await Promise.all([...payers, maya, leo, sofia, tom].map(clearInbox));
   }
 
-  // The last three days are left unmarked, so that a tutor's Home has something to finish.
-  await catchUp(WEEKS_OF_HISTORY, hoursAfter(today, -72));
+  await catchUp(WEEKS_OF_HISTORY);
   server.clock.set(hoursAfter(today, -5));
   await priya.api.sendMessage({
     id: mayasMaths.threadId,

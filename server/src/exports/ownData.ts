@@ -30,7 +30,9 @@ export async function* ownDataAsJson(ctx: Context, user: Caller) {
     user.role === 'tutor'
       ? { tutorProfile: await showOwnProfile(ctx, user), availability: await showAvailability(ctx, user) }
       : { wallet: await walletOf(ctx, user.id) };
-  const weekly = await selectSeries(ctx.db).where(concerns(series, seeingAs(user)));
+  const weekly = await selectSeries(ctx.db)
+    .where(concerns(series, seeingAs(user)))
+    .orderBy(series.createdAt, series.id);
   const lists: Record<string, AsyncIterable<unknown> | unknown[]> = {
     children: (await listChildren(ctx, user)).items,
     upcomingLessons: allPages((cursor) => listLessons(ctx, user, { when: 'upcoming', cursor })),
