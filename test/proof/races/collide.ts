@@ -1,10 +1,6 @@
 import { codesOf } from '../support/outcome';
+import { WRITTEN_TABLES } from '../support/snapshot';
 import { until } from '../support/until';
-
-export const WRITTEN_TABLES = [
-  ...['users', 'students', 'tutors', 'links', 'wallets', 'ledger', 'purchases', 'notices'],
-  ...['bookings', 'series', 'notes', 'reports', 'threads', 'messages', 'waits'],
-];
 
 const WAITING = `select from pg_stat_activity
   where datname = current_database() and backend_type = 'client backend' and wait_event_type = 'Lock'`;

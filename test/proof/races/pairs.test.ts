@@ -4,9 +4,10 @@ import { clusterOf } from '../support/cluster';
 import { outcomeOf } from '../support/outcome';
 import { seededRandom } from '../support/random';
 import { report, sized, times } from '../support/size';
+import { takeSnapshot } from '../support/snapshot';
 import { actions } from './actions';
 import { collide } from './collide';
-import { readScene, saveScene, setScene } from './scene';
+import { readScene, setScene } from './scene';
 
 const names = Object.keys(actions);
 const everyPair = names.flatMap((first, index) => names.slice(index).map((second) => [first, second]));
@@ -38,7 +39,7 @@ let turn = 0;
 
 beforeAll(async () => {
   scene = { ...cluster, ...(await setScene(cluster)), sweep: ({ run }) => run(contextOf(cluster.services)) };
-  restoreScene = await saveScene(cluster);
+  restoreScene = await takeSnapshot(cluster);
   report('Pairs', { actions: names.length, pairs: pairs.length });
 });
 

@@ -1,5 +1,4 @@
 import { hours } from '../../support/agency';
-import { WRITTEN_TABLES } from './collide';
 
 /** The one slot that every action wants. */
 export const WANTED = '2027-02-12T16:00:00Z';
@@ -56,19 +55,6 @@ export async function setScene(cluster) {
     siblingsCode: await sibling.api.createLinkCode(),
     adultsCode: await adult.api.createLinkCode(),
   };
-}
-
-/** Copies the data, and gives a function that puts it back. */
-export async function saveScene({ sql }) {
-  const tables = [...WRITTEN_TABLES, 'sessions', 'rate_limits'];
-  // In one statement, so that foreign keys are checked only at its end.
-  const forAll = (change) => `with ${tables.map((table) => `each_${table} as (${change(table)})`)} select`;
-
-  await sql('create schema saved; alter table ledger disable trigger ledger_is_final');
-  for (const table of tables) await sql(`create table saved.${table} as table ${table}`);
-  return () =>
-    sql(`${forAll((table) => `delete from ${table}`)};
-      ${forAll((table) => `insert into ${table} overriding system value table saved.${table}`)}`);
 }
 
 const lasting = {

@@ -1,7 +1,9 @@
+import { createSecretKey } from 'node:crypto';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { apiClient } from '../../../dev/client';
 import { createDatabase, dropDatabase } from '../../../dev/database';
 import { seedAgency } from '../../../dev/seed/agency';
+import { DEV_SECRET } from '../../../dev/server/devServer';
 import { startMailbox } from '../../../dev/server/mailbox';
 import { SettableClock } from '../../../dev/server/standIns';
 import { storiesOn } from '../../../dev/stories';
@@ -23,7 +25,8 @@ export function clusterOf(count: number, options = {}) {
   clock.set(MONDAY_MORNING);
   const log = createLog('error');
   const pool = openPool(databaseUrl, log, 4);
-  const services = { pool, log, db: wrap(pool), clock: clock.now, stopping: new AbortController().signal };
+  const secret = createSecretKey(DEV_SECRET, 'utf8');
+  const services = { pool, log, db: wrap(pool), clock: clock.now, secret, stopping: new AbortController().signal };
 
   const cluster = {
     services,

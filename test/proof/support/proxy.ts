@@ -5,14 +5,15 @@ import { connect, createServer } from 'node:net';
 export async function startProxy(targetUrl: string, usualPort?: number) {
   const address = new URL(targetUrl);
   const target = { host: address.hostname, port: Number(address.port || usualPort), noDelay: true };
-  const cutters = new Set<() => void>();
+  const connections = new Map();
 
   const server = createServer({ noDelay: true }, (near) => {
     if (proxy.away) return near.on('error', () => undefined).resetAndDestroy();
     const far = connect(target);
     const cut = () => [near, far].forEach((socket) => socket.destroy());
-    cutters.add(cut);
-    near.on('close', () => cutters.delete(cut));
+    const silence = () => [near, far].forEach((socket) => socket.unpipe().pause());
+    connections.set(near, { cut, silence });
+    near.on('close', () => connections.delete(near));
     for (const socket of [near, far]) socket.on('error', cut).on('close', cut);
 
     let losingReply = false;
@@ -33,7 +34,9 @@ export async function startProxy(targetUrl: string, usualPort?: number) {
     /** A request that this picks goes through, and its connection is cut in place of the reply. */
     losesReplyTo: (_request: string) => false,
     repliesLost: 0,
-    cutAll: () => cutters.forEach((cut) => cut()),
+    cutAll: () => connections.forEach(({ cut }) => cut()),
+    /** Present connections stay open and carry nothing more, as after a failover. */
+    silenceAll: () => connections.forEach(({ silence }) => silence()),
     stop() {
       proxy.cutAll();
       return once(server.close(), 'close');

@@ -11,9 +11,9 @@ const clock = new SettableClock();
 clock.set(now);
 
 process.on('disconnect', () => process.exit());
-process.on('message', (instant: string) => {
-  clock.set(instant);
-  process.send('set');
+process.on('message', (message) => {
+  if (message.now) clock.set(message.now);
+  process.send({ peakMegabytes: process.resourceUsage().maxRSS / 1024 });
 });
 
 const { url } = await startServer({

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-export const HEAP_MEGABYTES = 160;
+const HEAP_MEGABYTES = 160;
 
 /** The real server in a process of its own, under a memory cap. */
 export class ServerProcess {
@@ -35,8 +35,11 @@ export class ServerProcess {
     await this.closed;
   }
 
-  async setClock(now: string) {
-    this.child.send(now);
-    await once(this.child, 'message');
+  setClock = (now: string) => this.#ask({ now });
+  peakMegabytes = async () => (await this.#ask({})).peakMegabytes;
+
+  async #ask(message: object) {
+    this.child.send(message);
+    return (await once(this.child, 'message'))[0];
   }
 }
