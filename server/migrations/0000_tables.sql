@@ -139,7 +139,7 @@ CREATE TABLE "series" (
 	"start_min" smallint NOT NULL,
 	"first_date" date NOT NULL,
 	"next_date" date NOT NULL,
-	"next_due_at" timestamp (3) with time zone NOT NULL,
+	"next_generate_date" date NOT NULL,
 	"skipped_dates" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"short_dates" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"misses" smallint DEFAULT 0 NOT NULL,
@@ -317,7 +317,7 @@ CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> sta
 CREATE INDEX "series_tutor" ON "series" USING btree ("tutor_id","state");--> statement-breakpoint
 CREATE INDEX "series_student" ON "series" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "series_payer" ON "series" USING btree ("payer_id");--> statement-breakpoint
-CREATE INDEX "series_due" ON "series" USING btree ("next_due_at") WHERE state = 'active';--> statement-breakpoint
+CREATE INDEX "series_due" ON "series" USING btree ("next_generate_date") WHERE state = 'active';--> statement-breakpoint
 CREATE INDEX "messages_thread" ON "messages" USING btree ("thread_id","id");--> statement-breakpoint
 CREATE INDEX "messages_author" ON "messages" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "threads_tutor" ON "threads" USING btree ("tutor_id");--> statement-breakpoint

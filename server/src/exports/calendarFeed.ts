@@ -56,6 +56,9 @@ const findFeedLessons = prepared((db) =>
     .orderBy(bookings.start),
 );
 
+/** RFC 5545 forbids them, and a strict calendar drops the whole feed for one. */
+const withoutControls = (text: string) => text.replace(/[^\P{Cc}\t\r\n]/gu, '');
+
 const toEvent = ({ publicUrl }: Context, lesson: LessonRecord) => ({
   id: lesson.id,
   sequence: lesson.revision,
@@ -63,8 +66,8 @@ const toEvent = ({ publicUrl }: Context, lesson: LessonRecord) => ({
   lastModified: lesson.revisedAt,
   start: lesson.start,
   end: lesson.end,
-  summary: describe(lesson),
-  location: lesson.location,
+  summary: withoutControls(describe(lesson)),
+  location: withoutControls(lesson.location),
   url: `${publicUrl}/app/lesson/${lesson.id}`,
   status: lesson.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
 });

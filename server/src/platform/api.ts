@@ -3,6 +3,7 @@ import cors from 'cors';
 import express, { type Request } from 'express';
 import { contextOf, type Context, type Services } from './context';
 import type { Caller, Handlers, Visitor } from './handlers';
+import { bounded } from './http';
 import { badField, notAllowed, notFound, parseInput } from './refusal';
 import { digest } from './secrets';
 
@@ -32,7 +33,7 @@ function keyedRequest(ctx: Context, request: Request, name: RouteName, input: un
 export function apiRouter(services: Services, handlers: Handlers, authenticate: Authenticate) {
   // Any origin may call, since the token travels in a header that no browser adds by itself.
   const router = express.Router().use(cors({ maxAge: 7200, exposedHeaders: 'Retry-After' }));
-  const readBody = express.json({ limit: limits.bodyBytes });
+  const readBody = bounded(limits.bodyBytes, express.json({ limit: limits.bodyBytes }));
 
   for (const name of routeNames) {
     const route: Route = routes[name];

@@ -30,7 +30,8 @@ interface Mail {
 export async function sendMail(ctx: Context, { to, identity, letter, footer }: Mail) {
   const sending = ctx.smtp.sendMail({
     to: { name: '', address: to },
-    subject: letter.heading,
+    // A mail client would decode what looks like an RFC 2047 word in somebody's name.
+    subject: letter.heading.replaceAll('=?', '= ?'),
     text: letterAsText(letter, footer),
     html: letterAsHtml(letter, footer),
     messageId: `<${digest(ctx, `${identity} ${to}`)}@${new URL(ctx.publicUrl).hostname}>`,

@@ -78,3 +78,5 @@ export const wallClock = (zone: string) => clocks.memo(zone);
 /** For SQL's `width_bucket`, which then numbers consecutive months from 1. */
 export const monthEdges = (months: { from: Date; until: Date }[]) =>
   [...months.map(({ from }) => from), ...months.slice(-1).map(({ until }) => until)].map((edge) => edge.toISOString());
+
+export const latestDateAnywhere = (instant: Date) => wallClock('Pacific/Kiritimati').dateAt(instant);

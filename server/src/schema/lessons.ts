@@ -42,7 +42,8 @@ export const series = pgTable(
     firstDate: date().notNull(),
     /** The first week not yet decided. An active series reserves this one and all after it. */
     nextDate: date().notNull(),
-    nextDueAt: instant().notNull(),
+    /** When the daily job is to decide that week. */
+    nextGenerateDate: date().notNull(),
     skippedDates: jsonb().$type<string[]>().notNull().default([]),
     /** Weeks missed for credits. */
     shortDates: jsonb().$type<string[]>().notNull().default([]),
@@ -54,7 +55,7 @@ export const series = pgTable(
     index('series_student').on(table.studentId),
     index('series_payer').on(table.payerId),
     index('series_due')
-      .on(table.nextDueAt)
+      .on(table.nextGenerateDate)
       .where(sql`state = 'active'`),
   ],
 );

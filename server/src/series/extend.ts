@@ -9,14 +9,17 @@ import { only, param, prepared, statement, transact } from '../platform/database
 import { readLocked } from '../platform/locks';
 import { SWEEP_BATCH, sweepRows, type Sweep } from '../platform/queue';
 import { dateOf, dayOf } from '../platform/time';
-import { wallClock } from '../platform/zones';
-import { series } from '../schema';
+import { latestDateAnywhere, wallClock } from '../platform/zones';
+import { series, tutors } from '../schema';
 import { noNoticeOrGap, requireCalendar } from '../slots/calendar';
 import { announceSeries } from './announce';
 import { announceMisses, isMiss, shortDatesOf } from './misses';
 import { alreadyDecided, selectSeries, standingLessons, type SeriesRecord } from './records';
 
 const MISSES_THAT_STOP = 2;
+
+const isDue = ({ nextGenerateDate, timezone }: Pick<SeriesRecord, 'nextGenerateDate' | 'timezone'>, now: Date) =>
+  nextGenerateDate <= wallClock(timezone).dateAt(now);
 
 async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<SeriesRecord> {
   const clock = wallClock(weekly.timezone);
@@ -37,20 +40,20 @@ async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<Se
     misses,
     state: misses < MISSES_THAT_STOP ? 'active' : 'missed',
     nextDate: dateOf(day + 7),
-    nextDueAt: clock.instantAt(clock.dayAt(weekly.nextDueAt) + 7),
+    nextGenerateDate: dateOf(dayOf(weekly.nextGenerateDate) + 7),
     shortDates: [...weekly.shortDates.filter((date) => date >= today), ...shortDatesOf(plan)],
   };
 }
 
 const findSeries = prepared((db) => selectSeries(db).where(eq(series.id, param('id'))));
 const saveProgress = statement(
-  'update series set state = $2, misses = $3, next_date = $4, next_due_at = $5, short_dates = $6 where id = $1',
+  'update series set state = $2, misses = $3, next_date = $4, next_generate_date = $5, short_dates = $6 where id = $1',
 );
 
 /** The week and the note that it is decided commit together under the lock, so no run decides it twice. */
 async function catchUp(tx: Transaction, id: string) {
   let weekly = await readLocked(tx, async () => only(await findSeries(tx, { id })), peopleIn);
-  while (weekly.state === 'active' && weekly.nextDueAt <= tx.now) {
+  while (weekly.state === 'active' && isDue(weekly, tx.now)) {
     weekly = await decideNextWeek(tx, weekly);
     await saveProgress(
       tx,
@@ -58,7 +61,7 @@ async function catchUp(tx: Transaction, id: string) {
       weekly.state,
       weekly.misses,
       weekly.nextDate,
-      weekly.nextDueAt,
+      weekly.nextGenerateDate,
       JSON.stringify(weekly.shortDates),
     );
     if (weekly.state === 'missed') {
@@ -76,11 +79,14 @@ export const extendSeries: Sweep = {
       ctx,
       (after) =>
         ctx.db
-          .select({ id: series.id })
+          .select({ id: series.id, nextGenerateDate: series.nextGenerateDate, timezone: tutors.timezone })
           .from(series)
-          .where(and(sql`state = 'active'`, lte(series.nextDueAt, ctx.now), gt(series.id, after)))
+          .innerJoin(tutors, eq(tutors.userId, series.tutorId))
+          .where(
+            and(sql`state = 'active'`, lte(series.nextGenerateDate, latestDateAnywhere(ctx.now)), gt(series.id, after)),
+          )
           .orderBy(series.id)
           .limit(SWEEP_BATCH),
-      ({ id }) => transact(ctx, (tx) => catchUp(tx, id)),
+      async (weekly) => isDue(weekly, ctx.now) && transact(ctx, (tx) => catchUp(tx, weekly.id)),
     ),
 };

@@ -9,7 +9,7 @@ import type { Viewer } from '../platform/handlers';
 import { lockPeople } from '../platform/locks';
 import { SWEEP_BATCH, sweepRows, type Sweep } from '../platform/queue';
 import { dateOf, dayOf, daysAfter } from '../platform/time';
-import { wallClock } from '../platform/zones';
+import { latestDateAnywhere, wallClock } from '../platform/zones';
 import { series } from '../schema';
 import { selectSeries, weeklyCost, type SeriesRecord } from './records';
 
@@ -25,7 +25,7 @@ const findPaidBy = prepared((db) =>
 /** Plays the daily job forward, in its order, to the first week that the credits would not cover. */
 function firstShortWeek(running: SeriesRecord[], available: number) {
   const weeks = running.flatMap((weekly) => {
-    const firstDue = wallClock(weekly.timezone).dayAt(weekly.nextDueAt);
+    const firstDue = dayOf(weekly.nextGenerateDate);
     return Array.from({ length: WEEKS_FORESEEN }, (_, index) => ({
       weekly,
       due: firstDue + 7 * index,
@@ -79,7 +79,7 @@ async function warnOnce(tx: Transaction, payerId: string) {
 // Only a sieve: a series falls due at most twice in the days warned of, so anyone with more than that is safe.
 const findRunningLow = statement<{ id: string }>(`
   select payer_id as id from series join tutors on user_id = tutor_id
-  where state = 'active' and next_due_at <= $2 and payer_id > $1
+  where state = 'active' and next_generate_date <= $2 and payer_id > $1
   group by payer_id
   having (select available from wallets where account_id = payer_id) < 2 * sum(rate_per_hour * duration_min / 60 + 1)
   order by payer_id limit ${SWEEP_BATCH}`);
@@ -90,7 +90,7 @@ export const warnToTopUp: Sweep = {
   run: (ctx) =>
     sweepRows(
       ctx,
-      (after) => findRunningLow(ctx, after, daysAfter(ctx.now, WARNING_DAYS + 1)),
+      (after) => findRunningLow(ctx, after, latestDateAnywhere(daysAfter(ctx.now, WARNING_DAYS))),
       ({ id }) => transact(ctx, (tx) => warnOnce(tx, id)),
     ),
 };

@@ -109,7 +109,7 @@ export function showSeries({ now }: Context, viewer: Viewer, weekly: SeriesRecor
     nextStart: nextStartAfter(weekly, now),
     costCredits: weeklyCost(weekly),
     active: state === 'active',
-    nextGenerateDate: wallClock(weekly.timezone).dateAt(weekly.nextDueAt),
+    nextGenerateDate: weekly.nextGenerateDate,
     actions: openActions(seriesRules, { weekly, viewer }),
   };
 }

@@ -55,13 +55,13 @@ export async function planWeeks(ctx: Context, opening: Opening) {
     ));
 
   const fifthDue = Math.max(clock.dayAt(ctx.now) + 7, firstDay - 7);
-  const nextDueAt = clock.instantAt(fifthDue + 7 * (weeks - terms.seriesWeeksAhead));
+  const nextGenerateDate = dateOf(fifthDue + 7 * (weeks - terms.seriesWeeksAhead));
   return {
     plan,
     objected,
     seriesId,
     names: { studentName: opening.wish.studentName, tutorName: calendar.name },
-    timing: { startMin, firstDate, nextDate: dateOf(firstDay + 7 * weeks), nextDueAt },
+    timing: { startMin, firstDate, nextDate: dateOf(firstDay + 7 * weeks), nextGenerateDate },
   };
 }
 type PlannedWeeks = Awaited<ReturnType<typeof planWeeks>>;
