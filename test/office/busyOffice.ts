@@ -1,8 +1,13 @@
 import { testPassword } from '../../dev/logins';
 import { seedAdministrator } from '../../dev/seed/office';
 import { to } from '../../server/src/office/links';
+import { isAction, pathOf } from '../../server/src/office/routes';
+import { officeRoutes } from '../../server/src/office/table';
 import type { Agency } from '../support/agency';
 import { payLateByCard, signedInTo, statementOf, topUp, transfersOf } from '../support/office';
+
+export const pageRoutes = officeRoutes.filter((route) => !isAction(route)).map(pathOf);
+export const formRoutes = officeRoutes.filter(isAction).map(pathOf);
 
 /**
  * An agency in mid-February with something of every kind for its back office to do. `words` goes wherever a user can
@@ -40,7 +45,7 @@ export async function busyOffice(agency: Agency, words: string) {
   const stuck = await agency.sql(`select id from graphile_worker.jobs where task_identifier = 'mail_note'`);
 
   const admin = await signedInTo(agency);
-  const [paid, underpaid, unquoted, awaited] = await Promise.all([1, 2, 3, 4].map(() => topUp(parent)));
+  const [paid, underpaid, unquoted, awaited, onDraft] = await Promise.all([1, 2, 3, 4, 5].map(() => topUp(parent)));
   const on = (text: string, amount: string) => [text, amount, '2027-02-12'];
   const lines = [on(paid.paymentRef, '100'), on(`${words} ${underpaid.paymentRef}`, '90'), on(words, '100')];
   const others = ['Interest', 'Grant', 'Hall deposit'].map((text) => on(text, '12.50'));
@@ -51,7 +56,7 @@ export async function busyOffice(agency: Agency, words: string) {
   await admin.import('Date,Payee,Amount\n2027-02-12,Gross interest,12.50');
   const reworded = (await transfersOf(agency)).at(-1).id;
   const draft = await admin.upload(
-    statementOf(...lines, on(awaited.paymentRef, '100'), on(words, '55'), on('Rent', '-400')),
+    statementOf(...lines, on(onDraft.paymentRef, '100'), on(words, '55'), on('Rent', '-400')),
   );
   const ambiguous = await admin.upload(`Date,"${words.replaceAll('"', '""')}",Amount\n03/02/2027,Lessons,1.200`);
   const unlabelled = await admin.upload('2027-02-03,Lessons,100.00,600.00');

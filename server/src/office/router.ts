@@ -46,6 +46,7 @@ async function submit(visit: Visit, action: Action) {
   try {
     const sent = await (action.takesFile ? readUpload : readForm)(request, response);
     requireCsrfToken(ctx, readCookie(request), sent.csrf);
+    // Only now, so that another site cannot fill in a form and have it shown.
     typed = sent;
     response.redirect(303, await action.submit(ctx, session, { ...request.query, ...typed, ...request.params }));
   } catch (error) {

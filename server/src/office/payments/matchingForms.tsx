@@ -9,7 +9,7 @@ import { describePerson, MoreMatch, nobodyMatches } from '../people/list';
 import { readAccount } from '../people/person';
 import { searchPeople } from '../people/search';
 import { Choices, CreditFields, Reason } from '../ui/fields';
-import { Form, Search, Submit } from '../ui/Form';
+import { FoldedForm, Form, Search, Submit } from '../ui/Form';
 import { Empty, Panel, Person, When } from '../ui/parts';
 import { money } from '../ui/wording';
 import { creditsOf } from './purchase';
@@ -43,30 +43,33 @@ const PurchaseForm = ({ candidates, chosen }: { candidates: PurchaseRecord[]; ch
   </Panel>
 );
 
-async function creditForm(ctx: Context, { amountMinor, currency }: Transfer, payerId: string, quoted?: PurchaseRecord) {
+async function termsFor(ctx: Context, { amountMinor, currency }: Transfer, payerId: string, quoted?: PurchaseRecord) {
   const [payer, onSale] = await Promise.all([readAccount(ctx, payerId), activePackages(ctx)]);
   const offers = [
     ...onSale.sort((a, b) => b.bonusCredits - a.bonusCredits),
     quoted && { ...quoted, name: quoted.packageName },
   ];
   const offer = offers.find((terms) => terms?.priceMinor === amountMinor && terms.currency === currency);
-  return (
-    <Panel
-      title={`Credit it to ${payer.name} as new money`}
-      about={
-        offer
-          ? `These are the credits of ${offer.name}, which has this price.`
-          : 'No package has this price, so say what it buys.'
-      }
-    >
-      <Form name="credit" hidden={{ payerId }}>
-        <CreditFields baseCredits={offer?.baseCredits} bonusCredits={offer?.bonusCredits} />
-        <Reason />
-        <Submit>Credit {money(amountMinor, currency)}</Submit>
-      </Form>
-    </Panel>
-  );
+  return { payer, offer, amount: money(amountMinor, currency) };
 }
+
+const CreditForm = ({ payer, offer, amount, open }: Awaited<ReturnType<typeof termsFor>> & { open: boolean }) => (
+  <FoldedForm
+    name="credit"
+    title={`Credit it to ${payer.name} as new money`}
+    hidden={{ payerId: payer.id }}
+    open={open}
+  >
+    <p className="muted">
+      {offer
+        ? `These are the credits of ${offer.name}, which has this price.`
+        : 'No package has this price, so say what it buys.'}
+    </p>
+    <CreditFields baseCredits={offer?.baseCredits} bonusCredits={offer?.bonusCredits} />
+    <Reason />
+    <Submit>Credit {amount}</Submit>
+  </FoldedForm>
+);
 
 async function familiesFound(ctx: Context, { id }: Transfer, search: string) {
   const { items, more } = await searchPeople(ctx, search, ['parent', 'student']);
@@ -106,12 +109,13 @@ export async function matchingForms(ctx: Context, transfer: Transfer, { quoted, 
   const candidates = search
     ? []
     : await (payerId ? candidatesOf(ctx, transfer, payerId) : likelyPurchases(ctx, transfer));
+  const likelyNew = candidates.length === 0 && transfer.doubt !== 'look_alike';
   return (
     <>
       {candidates.length > 0 && (
         <PurchaseForm candidates={candidates} chosen={transfer.doubt === 'late' ? quoted?.id : undefined} />
       )}
-      {payerId && (await creditForm(ctx, transfer, payerId, quoted))}
+      {payerId && <CreditForm {...await termsFor(ctx, transfer, payerId, quoted)} open={likelyNew} />}
       <Panel title={payerId ? 'Find another family' : 'Find its family'}>
         <Search label="Name or email" value={search} />
         {search && (await familiesFound(ctx, transfer, search))}

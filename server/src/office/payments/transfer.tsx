@@ -5,6 +5,7 @@ import { PAGE_SIZE } from '../../platform/paging';
 import { purchases, transfers, type Transfer } from '../../schema';
 import { readTransfer, selectPurchases, type PurchaseRecord } from '../../transfers/records';
 import { spellReference } from '../../transfers/references';
+import { findStatement } from '../../transfers/statements';
 import { byId, searchText } from '../inputs';
 import { to } from '../links';
 import { page } from '../routes';
@@ -48,23 +49,14 @@ export const transferPage = page(to.transfer(':id'), filters, async (ctx, _desk,
   const { status, doubt, purchaseId, quotedId } = transfer;
   const knownId = purchaseId ?? quotedId;
   const [purchase] = knownId ? await selectPurchases(ctx.db).where(eq(purchases.id, knownId)) : [];
+  const statement = await findStatement(ctx, transfer.statementId);
   const waiting = status === 'waiting';
   return {
     title: waiting ? 'Match a transfer' : 'Transfer',
     back: { label: 'Transfers', href: to.transfers },
-    actions: (
-      <a className="button quiet" href={to.statement(transfer.statementId)}>
-        Its statement
-      </a>
-    ),
     body: (
       <>
         {waiting && doubt && <Alert tone="amber">{doubts[doubt].advice}</Alert>}
-        {waiting && doubt === 'look_alike' && (
-          <Section title="On other statements">
-            <TransferTable items={await lookAlikes(ctx, transfer)} />
-          </Section>
-        )}
         <div className="pair">
           <div className="stack">
             <Hero
@@ -75,6 +67,7 @@ export const transferPage = page(to.transfer(':id'), filters, async (ctx, _desk,
             <Facts
               of={{
                 Status: <Badge {...transferBadges[status]} />,
+                Statement: <a href={to.statement(statement.id)}>{statement.filename}</a>,
                 ...(purchase && purchaseFacts(purchaseId ? 'Paid for' : 'Quotes', purchase)),
               }}
             />
@@ -96,6 +89,11 @@ export const transferPage = page(to.transfer(':id'), filters, async (ctx, _desk,
             </Panel>
           )}
         </div>
+        {waiting && doubt === 'look_alike' && (
+          <Section title="The same amount and day on other statements">
+            <TransferTable items={await lookAlikes(ctx, transfer)} />
+          </Section>
+        )}
       </>
     ),
   };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { describe } from '../../lessons/announce';
 import { listLessons } from '../../lessons/lists';
 import { purchases } from '../../schema';
-import { listLedger } from '../../wallet/history';
+import { entryNames, listLedger } from '../../wallet/history';
 import { auditTable } from '../audit/log';
 import { pagedById } from '../inputs';
 import { LessonTable, type Listed } from '../lessons/LessonTable';
@@ -11,7 +11,7 @@ import { to } from '../links';
 import { purchaseTable } from '../payments/purchaseList';
 import { Tabs, When } from '../ui/parts';
 import { Table } from '../ui/Table';
-import { entryNames, figure, money } from '../ui/wording';
+import { figure, money } from '../ui/wording';
 import { personTab } from './person';
 
 const lessonsPage = personTab(

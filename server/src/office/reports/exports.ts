@@ -8,8 +8,9 @@ import { ledger, users, type PurchaseRow } from '../../schema';
 import { toDecimal } from '../../transfers/reading/amounts';
 import { spellReference } from '../../transfers/references';
 import { earningColumns, isEarning } from '../../tutors/earnings';
+import { entryNames } from '../../wallet/history';
 import { afterPerson, byName } from '../people/search';
-import { entryNames, methodNames } from '../ui/wording';
+import { methodNames } from '../ui/wording';
 
 export interface Period {
   name: string;

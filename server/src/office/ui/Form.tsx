@@ -37,7 +37,7 @@ export const Submit = ({ look, children }: Parent & { look?: 'quiet' | 'danger' 
   <button className={look ? `button ${look}` : 'button'}>{children}</button>
 );
 
-export const Fold = ({ title, about, open, children }: Parent & { title: string; about?: string; open: boolean }) => (
+export const Fold = ({ title, about, open, children }: Parent & { title: string; about?: string; open?: boolean }) => (
   <details className="panel fold" open={open}>
     <summary>
       <span>
@@ -51,8 +51,8 @@ export const Fold = ({ title, about, open, children }: Parent & { title: string;
 );
 
 /** A form that is seldom needed, shut until it is asked for or has been refused. */
-export const FoldedForm = ({ title, ...form }: FormProps & { title: string }) => (
-  <Fold title={title} open={useView().refused?.form === form.name}>
+export const FoldedForm = ({ title, open, ...form }: FormProps & { title: string; open?: boolean }) => (
+  <Fold title={title} open={useView().refused?.form === form.name || open}>
     <Form {...form} />
   </Fold>
 );

@@ -38,13 +38,6 @@ export const place = (location: string) => (isOnline(location) ? 'Online' : loca
 
 export const roleNames = { parent: 'Parent', student: 'Student', tutor: 'Tutor' };
 export const methodNames = { card: 'Card', transfer: 'Bank transfer' };
-export const entryNames = {
-  purchase: 'Purchase',
-  bonus: 'Bonus credits',
-  charge: 'Lesson charge',
-  refund: 'Refund',
-  adjustment: 'Adjustment',
-};
 
 export function excerpt(text: string, length: number) {
   const characters = [...text];

@@ -35,10 +35,17 @@ export function toDecimal(minor: number, currency: string) {
   return places ? `${digits.slice(0, -places)}.${digits.slice(-places)}` : digits;
 }
 
+/** A spreadsheet's 1.20050E+03 is 1200.50. Its 1.2E+03 has lost digits, and is left as it is to be refused. */
+const withoutExponent = (cell: string) =>
+  cell.replace(/([.,])(\d+)E\+(\d\d?)$/i, (whole, mark: string, digits: string, power: string) =>
+    digits.length - +power >= 2 ? digits.slice(0, +power) + mark + digits.slice(+power) : whole,
+  );
+
 /** Takes "-£45.50", "(45.50)" or "45,50 EUR DR" apart. */
 export function splitAmount(cell: string) {
   if (cell.length > LONGEST_AMOUNT) return undefined;
-  const [, before, figure, after] = /^(\D*?(?:\p{L}\.)?)([.,]?\d(?:[\d., '’]*\d)?)(\D*)$/u.exec(cell) ?? [];
+  const [, before, figure, after] =
+    /^(\D*?(?:\p{L}\.)?)([.,]?\d(?:[\d., '’]*\d)?)(\D*)$/u.exec(withoutExponent(cell)) ?? [];
   if (!figure) return undefined;
   const around = `${before} ${after}`;
   const unit = around.replace(/[\p{Pd}−+()'. ]|\b[CD]R\b/giu, '');

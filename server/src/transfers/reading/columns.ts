@@ -1,4 +1,4 @@
-import { looksLikeAmount } from './amounts';
+import { looksLikeAmount, splitAmount } from './amounts';
 import { currencyCodes } from './currencies';
 import { looksLikeDate } from './dates';
 import { kindOfHeading, type HeadingKind } from './headings';
@@ -17,7 +17,7 @@ export interface Columns {
 }
 
 export const meansMoneyOut = (cell: string) => /^(d|dr|db|dbit|d[eé]bit|out|af|s|soll)\.?$/i.test(cell);
-const meansMoneyIn = (cell: string) => /^(c|cr|crdt|cr[eé]dit|in|bij|h|haben)\.?$/i.test(cell);
+export const meansMoneyIn = (cell: string) => /^(c|cr|crdt|cr[eé]dit|in|bij|h|haben)\.?$/i.test(cell);
 
 /** Goes by the headings, and by what the cells hold where those say nothing. */
 export function guessColumns({ headings, rows }: Table): Columns {
@@ -25,7 +25,10 @@ export function guessColumns({ headings, rows }: Table): Columns {
   const columns = headings.map((heading, index) => {
     const filled = sample.map(({ cells }) => cells[index] ?? '').filter(Boolean);
     const mostly = (test: (cell: string) => boolean) => filled.filter(test).length > filled.length / 2;
-    return { index, kind: kindOfHeading(heading), mostly };
+    const named = kindOfHeading(heading);
+    // "Received from" and "Credit reference" only sound like money.
+    const kind = named?.startsWith('money') && mostly((cell) => /\p{L}{4}/u.test(cell)) ? undefined : named;
+    return { index, kind, filled, mostly };
   });
   const headed = (kind?: HeadingKind) => columns.filter((column) => column.kind === kind);
 
@@ -35,9 +38,11 @@ export function guessColumns({ headings, rows }: Table): Columns {
   );
   // Of several unnamed columns of figures, any could be money out or the balance, so a person chooses.
   const amount = headed('moneyIn')[0] ?? headed('amount')[0] ?? (figures.length === 1 ? figures[0] : undefined);
-  const direction = columns.find(({ mostly }) => mostly((cell) => meansMoneyIn(cell) || meansMoneyOut(cell)));
+  const [moneyOut] = headed('moneyOut');
+  const showsDirection = moneyOut ?? amount?.filled.some((cell) => splitAmount(cell)?.negative);
+  const marker = columns.find(({ mostly }) => mostly((cell) => meansMoneyIn(cell) || meansMoneyOut(cell)));
   const currency = headed('currency')[0] ?? headed().find(({ mostly }) => mostly((cell) => currencyCodes.has(cell)));
-  const taken = [date, direction, currency, ...figures];
+  const taken = [date, marker, currency, ...figures];
   const text = columns.filter(
     (column) => column.kind === 'text' || (!column.kind && !taken.includes(column) && !column.mostly(looksLikeDate)),
   );
@@ -45,8 +50,8 @@ export function guessColumns({ headings, rows }: Table): Columns {
   return {
     date: date?.index,
     amount: amount?.index,
-    moneyOut: headed('moneyOut')[0]?.index,
-    direction: direction?.index,
+    moneyOut: moneyOut?.index,
+    direction: showsDirection ? undefined : marker?.index,
     currency: currency?.index,
     text: (text.length > 0 ? text : headed('label')).map(({ index }) => index),
   };

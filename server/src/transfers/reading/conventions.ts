@@ -1,5 +1,6 @@
 import { daysAfter } from '../../platform/time';
 import { decimalMarks, readFigure } from './amounts';
+import type { Columns } from './columns';
 import { dateOrders, readDate } from './dates';
 import type { Row } from './table';
 
@@ -12,15 +13,18 @@ export interface Ambiguity<Way> {
   readings: { way: Way; value: string | undefined }[];
 }
 
-/** The one way to read a whole column or, where the column does not settle that, a cell to ask about. */
+/** The one way to read whole columns or, where their cells do not settle that, a cell to ask about. */
 function wayToRead<Way>(
   rows: Row[],
-  column: number,
+  columns: (number | undefined)[],
   ways: readonly Way[],
   read: (cell: string, way: Way) => string | undefined,
 ): { way?: Way; ambiguity?: Ambiguity<Way> } {
   const firstRows = new Map<string, number>();
-  for (const row of rows) if (!firstRows.has(cellOf(row, column))) firstRows.set(cellOf(row, column), row.number);
+  for (const row of rows) {
+    for (const cell of columns.map((column) => cellOf(row, column)))
+      if (!firstRows.has(cell)) firstRows.set(cell, row.number);
+  }
   const cells = [...firstRows]
     .map(([cell, row]) => ({ row, cell, readings: ways.map((way) => ({ way, value: read(cell, way) })) }))
     .filter(({ readings }) => readings.some(({ value }) => value));
@@ -41,7 +45,8 @@ export function dateOrderOf(rows: Row[], column: number, now: Date) {
     return !year || [daysAfter(now, -366), now].some((day) => day.getUTCFullYear() === 2000 + Number(year));
   });
   const orders = dateOrders.filter((order) => order !== 'ymd' || yearMayLead);
-  return wayToRead(rows, column, orders, readDate);
+  return wayToRead(rows, [column], orders, readDate);
 }
 
-export const decimalMarkOf = (rows: Row[], column: number) => wayToRead(rows, column, decimalMarks, readFigure);
+export const decimalMarkOf = (rows: Row[], { amount, moneyOut }: Columns) =>
+  wayToRead(rows, [amount, moneyOut], decimalMarks, readFigure);

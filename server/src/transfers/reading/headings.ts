@@ -9,7 +9,7 @@ const patterns = {
   amount: /amount|^value\b|^sum\b|betrag|^umsatz\b|montant|^import[eo]\b|bedrag|^valor\b/,
   currency: /currency|^ccy$|wa?e?hrung|devise|moneda|moeda|divisa|^munt/,
   text: /descri|referen|^ref\b|memo|narrat|detail|particulars|name|payee|payer|party|zweck|pflichtig|libelle|concepto/,
-  label: /type|^account|^number$|\bid$|buchungstext|konto|status/,
+  label: /type|^account|^number$|\bid$|buchungstext|konto|status|^state$/,
 };
 export type HeadingKind = keyof typeof patterns;
 

@@ -1,6 +1,6 @@
 import type { Transfer, UnreadRow } from '../../schema';
 import { readDecimal, splitAmount, toMinorUnits, type DecimalMark } from './amounts';
-import { meansMoneyOut, type Columns } from './columns';
+import { meansMoneyIn, meansMoneyOut, type Columns } from './columns';
 import { cellOf } from './conventions';
 import { currencyReader, unitsInHeading, unitsInTitle } from './currencies';
 import { readDate, readDayCount, type DateOrder } from './dates';
@@ -16,7 +16,18 @@ export interface Format extends Columns {
 
 const LONGEST_TEXT = 1000;
 const summary = /^((grand |sub)?totals?|summe?|(opening|closing) balance|balance (brought|carried) forward):?$/i;
+const unsettled = /^(pending|declined|failed|rever[st]ed|cancell?ed|(umsatz )?vorgemerkt)$/i;
 const quoted = (cell: string) => `“${[...cell].slice(0, 40).join('')}”`;
+
+/** For a row whose amount is above zero. */
+function whyNotMoneyIn(row: Row, { moneyOut, direction }: Columns) {
+  const [out, marker] = [cellOf(row, moneyOut), cellOf(row, direction)];
+  if (/[1-9]/.test(out) || (/\p{L}/u.test(out) && !splitAmount(out)))
+    return `It has money in, and also ${quoted(out)} as money out.`;
+  if (direction !== undefined && !meansMoneyIn(marker)) return `${quoted(marker)} says neither debit nor credit.`;
+  const state = row.cells.find((cell) => unsettled.test(cell));
+  return state && `The bank marks it ${quoted(state)}.`;
+}
 
 /** Sorts a table's rows into money in, money out and those that cannot be read. */
 export function readLines({ titles, headings, rows }: Table, format: Format, agencyCurrency: string) {
@@ -44,6 +55,8 @@ export function readLines({ titles, headings, rows }: Table, format: Format, age
     if (!decimal) return { problem: amountCell ? `${quoted(amountCell)} is not an amount.` : 'It has no amount.' };
     if (isNil) return 'no transaction';
     if (amount.negative) return 'money out';
+    const doubt = whyNotMoneyIn(row, format);
+    if (doubt) return { problem: doubt };
     if (!date) return { problem: dateCell ? `${quoted(dateCell)} is not a date.` : 'It has no date.' };
 
     const units = [cellOf(row, format.currency), amount.unit].filter(Boolean);

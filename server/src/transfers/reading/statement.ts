@@ -28,7 +28,7 @@ export function readStatement({ file, encoding }: StatementFile, choices: Choice
   const { date, amount } = columns;
   if (date === undefined || amount === undefined || columns.text.length === 0) return { table, columns };
 
-  const [dates, amounts] = [dateOrderOf(table.rows, date, now), decimalMarkOf(table.rows, amount)];
+  const [dates, amounts] = [dateOrderOf(table.rows, date, now), decimalMarkOf(table.rows, columns)];
   const [dateOrder, decimalMark] = [dates.way ?? choices.dateOrder, amounts.way ?? choices.decimalMark];
   return {
     table,
