@@ -226,7 +226,6 @@ export const partStyles = css`
     text-align: left;
   }
   td {
-    max-width: 22rem;
     padding: 0.75rem 1rem;
     border-top: 1px solid var(--line);
   }
@@ -245,16 +244,19 @@ export const partStyles = css`
     justify-content: end;
   }
 
+  /* A long word breaks before it widens its column past these. */
+  @media (width > 45em) {
+    td:not(.figure) {
+      max-width: 28vw;
+    }
+    td:not(.figure, :has(.whole, .badge, .person)) {
+      max-width: 14vw;
+    }
+  }
   @media (max-width: 70em) {
     th,
     td {
       padding-inline: 0.625rem;
-    }
-    td {
-      max-width: 11rem;
-    }
-    td.figure {
-      max-width: none;
     }
   }
   @media (max-width: 45em) {
@@ -284,7 +286,6 @@ export const partStyles = css`
       display: flex;
       justify-content: space-between;
       gap: 1rem;
-      max-width: none;
       padding: 0.25rem 0;
       border: 0;
       text-align: right;
