@@ -82,7 +82,7 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     button: {
       minHeight: 50,
-      minWidth: 100,
+      minWidth: 92,
       paddingHorizontal: 12,
       paddingVertical: 8,
       borderRadius: 8,

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { firstName } from '@/lib/words';
-import { useMe } from '@/store/session';
-import { useKnown } from '@/store/useRead';
+import { useChildren } from '@/store/useChildren';
 import { Chips } from './Chips';
 
 /** Lets a parent of several children narrow a list to one. `studentId` is undefined for all of them. */
 export function useChildFilter(initial?: string) {
-  const children = useKnown('listChildren', useMe().role === 'parent' ? {} : null).data?.items ?? [];
+  const children = useChildren();
   const [chosen, choose] = useState(initial);
   const several = children.length > 1;
   const studentId = several ? children.find(({ id }) => id === chosen)?.id : undefined;

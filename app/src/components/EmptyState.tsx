@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
 import { Text } from './Text';
 
 interface Props {
@@ -23,7 +25,13 @@ export function EmptyState({ icon, title, detail, children }: Props) {
           {detail}
         </Text>
       )}
-      {children}
+      {children && (
+        <Column gap={4} style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { minWidth: 180, maxWidth: '100%' } });

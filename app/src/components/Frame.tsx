@@ -18,7 +18,7 @@ export interface FrameProps {
 }
 
 /** A screen's title and footer, clear of the system's bars and the keyboard. */
-export function Frame({ title, subtitle, actions, footer, children }: FrameProps) {
+export function Frame({ title, subtitle, actions, footer, scrolled, children }: FrameProps & { scrolled?: boolean }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
@@ -28,7 +28,7 @@ export function Frame({ title, subtitle, actions, footer, children }: FrameProps
   return (
     <View role="main" style={[styles.page, { paddingBottom: isTab ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <Row gap={8} style={[styles.header, { paddingTop: top + (isTab ? 20 : 14) }]}>
+        <Row gap={8} style={[styles.header, scrolled && styles.ruled, { paddingTop: top + (isTab ? 20 : 14) }]}>
           {!isTab && <IconButton label="Back" icon="arrow-back" onPress={() => navigation.goBack()} />}
           <Column fill gap={0} style={!isTab && styles.afterBack}>
             <Text kind={isTab ? 'title' : 'figure'} heading={1} numberOfLines={2}>
@@ -56,7 +56,8 @@ export function Frame({ title, subtitle, actions, footer, children }: FrameProps
 const useStyles = themed((palette) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: palette.page },
-    header: { paddingHorizontal: gutter, paddingBottom: 10 },
+    header: { paddingHorizontal: gutter, paddingBottom: 10, borderBottomWidth: 1, borderColor: palette.page },
+    ruled: { borderColor: palette.track },
     afterBack: { marginLeft: 4 },
     footer: { paddingHorizontal: gutter, paddingVertical: 12, borderTopWidth: 1, borderColor: palette.track },
   }),

@@ -1,6 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import type { Read } from '@/store/useRead';
 import { gutter, usePalette } from '@/theme';
 import { Button } from './Button';
@@ -15,12 +24,18 @@ interface Props extends FrameProps {
 
 function useScrolling(reads: Read[]) {
   const [pulled, setPulled] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
   const { muted } = usePalette();
   function pull() {
     setPulled(true);
     void Promise.all(reads.map((read) => read.refresh())).then(() => setPulled(false));
   }
   return {
+    scrolled,
+    style: styles.scroller,
+    contentContainerStyle: styles.content,
+    scrollEventThrottle: 100,
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => setScrolled(event.nativeEvent.contentOffset.y > 4),
     keyboardShouldPersistTaps: 'handled' as const,
     // A browser has nothing to pull, but needs a tab stop to scroll by keyboard.
     ...(Platform.OS === 'web'
@@ -34,14 +49,10 @@ function useScrolling(reads: Read[]) {
 export function Screen({ reads = [], footer, children, ...frame }: Props) {
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
+  const { scrolled, ...scrolling } = useScrolling(reads);
   return (
-    <Frame {...frame} footer={isReady(reads) && footer}>
-      <ScrollView
-        ref={scroller}
-        {...useScrolling(reads)}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
-      >
+    <Frame {...frame} scrolled={scrolled} footer={isReady(reads) && footer}>
+      <ScrollView ref={scroller} {...scrolling}>
         <Column>
           <StaleBanner reads={reads} />
           <Loaded reads={reads}>{children}</Loaded>
@@ -65,18 +76,17 @@ export function ListScreen<Item extends { id: string }>(props: ListProps<Item>) 
   const { list, row, gap = 10, empty, after, reads = [list], children, ...frame } = props;
   const scroller = useRef<FlatList<Item>>(null);
   useScrollToTop(scroller);
+  const { scrolled, ...scrolling } = useScrolling(reads);
   const page = isReady(reads) ? list.data : undefined;
   const items = page?.items ?? [];
   const loadMore = () => void list.loadMore();
   const more = list.failure ? <Button look="outline" label="Load more" onPress={loadMore} /> : <Skeleton rows={1} />;
 
   return (
-    <Frame {...frame}>
+    <Frame {...frame} scrolled={scrolled}>
       <FlatList
         ref={scroller}
-        {...useScrolling(reads)}
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
+        {...scrolling}
         data={items}
         renderItem={({ item, index }) => <View style={{ paddingTop: gap }}>{row(item, items[index - 1])}</View>}
         windowSize={7}

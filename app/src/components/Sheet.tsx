@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +22,7 @@ export interface SheetProps extends Closable {
 export function Sheet({ title, detail, footer, onClose, children }: SheetProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
   const [rise] = useState(() => new Animated.Value(80));
   useEffect(() => {
     const rising = Animated.timing(rise, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' });
@@ -29,7 +31,14 @@ export function Sheet({ title, detail, footer, onClose, children }: SheetProps) 
   }, [rise]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={focused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + 16 }]}>
         <Animated.View style={[styles.sheet, { paddingBottom: bottom + 12, transform: [{ translateY: rise }] }]}>
@@ -75,7 +84,7 @@ const useStyles = themed((palette) =>
       borderColor: palette.line,
       backgroundColor: palette.page,
     },
-    header: { paddingLeft: gutter, paddingRight: 10, paddingTop: 10 },
+    header: { paddingLeft: gutter, paddingRight: 10, paddingTop: 12, paddingBottom: 4 },
     content: { paddingHorizontal: gutter, paddingBottom: 8, gap: 14 },
     footer: { paddingHorizontal: gutter, paddingTop: 8, paddingBottom: 4 },
   }),

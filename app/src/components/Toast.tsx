@@ -5,7 +5,11 @@ import { useStore } from '@/store/createStore';
 import { toast } from '@/store/toast';
 import { gutter, themed } from '@/theme';
 import { TextButton } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
+
+const icons = { done: 'checkmark-circle', notice: 'notifications', problem: 'information-circle' } as const;
 
 /** Confirms an action or announces a notice. Touches pass through it, so it is never in the way. */
 export function Toast() {
@@ -30,12 +34,13 @@ export function Toast() {
     <View role="status" aria-live="polite" style={[styles.place, { bottom: bottom + 92 }]}>
       {shown && (
         <View style={styles.toast}>
-          <View style={styles.words}>
-            <Text kind="control" colour="onAccent">
+          <Row gap={8} style={styles.words}>
+            <Icon name={icons[shown.kind]} colour="accentText" />
+            <Text kind="control" style={styles.text}>
               {shown.text}
             </Text>
-          </View>
-          {shown.open && <TextButton label="Open" name="Open notice" colour="onAccent" onPress={open} />}
+          </Row>
+          {shown.open && <TextButton label="Open" name="Open notice" colour="accentText" onPress={open} />}
         </View>
       )}
     </View>
@@ -50,12 +55,15 @@ const useStyles = themed((palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: 12,
-      paddingHorizontal: 18,
-      borderRadius: 22,
-      backgroundColor: palette.accent,
+      paddingHorizontal: 14,
+      borderRadius: 14,
+      borderWidth: 1,
+      borderColor: palette.accent,
+      backgroundColor: palette.page,
       boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
       pointerEvents: 'box-none',
     },
+    text: { flexShrink: 1 },
     words: { flexShrink: 1, paddingVertical: 12, pointerEvents: 'none' },
   }),
 );

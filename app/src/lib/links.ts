@@ -4,7 +4,7 @@ import { showToast } from '@/store/toast';
 
 /** Opens http and https addresses only, since people type these for one another. */
 export function openWebLink(url: string) {
-  const refuse = () => showToast('This link cannot be opened');
+  const refuse = () => showToast('This link cannot be opened', 'problem');
   if (/^https?:\/\//i.test(url)) Linking.openURL(url).catch(refuse);
   else refuse();
 }

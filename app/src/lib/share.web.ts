@@ -5,7 +5,7 @@ async function copy(text: string) {
     await navigator.clipboard.writeText(text);
     showToast('Copied');
   } catch {
-    showToast('Select the text to copy it');
+    showToast('Select the text to copy it', 'problem');
   }
 }
 

@@ -80,11 +80,11 @@ export function rangeName({ from, to }: DayRange) {
   return sameMonth ? `${written(from, 'd')}–${dayAndMonth(to)}` : `${dayAndMonth(from)} – ${dayAndMonth(to)}`;
 }
 
-/** "today", "tomorrow", "yesterday", or else the date, with its year if that is not this one. */
+/** "today", "tomorrow", "yesterday", or else the date, with its year once that is in doubt. */
 export function relativeDay(iso: string, today: string, name = shortDay) {
-  const year = written(iso, 'yyyy');
-  const near = ['yesterday', 'today', 'tomorrow'][daysBetween(today, iso) + 1];
-  return near ?? (today.startsWith(year) ? name(iso) : `${name(iso)} ${year}`);
+  const away = daysBetween(today, iso);
+  const near = ['yesterday', 'today', 'tomorrow'][away + 1];
+  return near ?? (Math.abs(away) < 180 ? name(iso) : `${name(iso)} ${written(iso, 'yyyy')}`);
 }
 
 export const relativeTime = (instant: string, today: string) => `${relativeDay(instant, today)} ${time(instant)}`;

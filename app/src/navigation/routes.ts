@@ -25,7 +25,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Lesson: ById;
   MoveLesson: ById & { how: 'move' | 'propose' | 'changeSeries' };
-  Inbox: undefined;
+  Inbox: { show?: 'threads' } | undefined;
   Thread: ById;
   Settings: undefined;
   CalendarFeed: undefined;
@@ -35,6 +35,8 @@ export type StackParams = {
     subject?: string;
     level?: string;
     studentId?: string;
+    /** A child at a level that the tutor teaches, to prefer when nothing else decides. */
+    suits?: string;
     durationMin?: number;
     /** The first day of the strip, the day to open on, and the time to pick. */
     from?: string;

@@ -45,7 +45,7 @@ export async function call<Name extends RouteName>(name: Name, input: Input<Name
 
   if (status === 401 && token && token === session.get()?.token) {
     endSession();
-    showToast('Your session has ended. Sign in again.');
+    showToast('Your session has ended. Sign in again.', 'problem');
   }
   const refused = status < 500 ? refusal.safeParse(data).data : undefined;
   throw refused ? new Failure(refused.message, { status, ...refused }) : asFailure(data);

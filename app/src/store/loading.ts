@@ -8,7 +8,7 @@ export type Source<Name extends RouteName> = (name: Name, input: Input<Name>) =>
 
 const pagesCached = 5;
 const running = new Map<string, { stamp: string; done: Promise<void> }>();
-const presentStamp = () => `${generation.get()} ${session.get()?.token}`;
+const presentStamp = () => `${generation.get().count} ${session.get()?.token}`;
 const nextCursor = ({ data }: Reply) => (isPage(data) ? data.next : null);
 
 /** Adds pages to `reply` until it has `pages` of them, and shows the result unless a later load has taken over. */

@@ -1,4 +1,6 @@
 import { createStore } from './createStore';
 
-export const toast = createStore<{ text: string; open?: () => void } | null>(null);
-export const showToast = (text: string, open?: () => void) => toast.set({ text, open });
+type Kind = 'done' | 'notice' | 'problem';
+
+export const toast = createStore<{ text: string; kind: Kind; open?: () => void } | null>(null);
+export const showToast = (text: string, kind: Kind = 'done', open?: () => void) => toast.set({ text, kind, open });

@@ -34,7 +34,7 @@ export function usePush({ pushOn }: User, open: (target: NoticeTarget) => void) 
     () =>
       push.onMessage(({ title, target }) => {
         refreshAll();
-        if (pushOn) showToast(title, () => open(target));
+        if (pushOn) showToast(title, 'notice', () => open(target));
       }),
     [push, pushOn, open],
   );

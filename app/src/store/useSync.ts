@@ -44,9 +44,8 @@ async function settleCardPayments(billing: CreditBilling) {
   const purchases = await billing.restore().catch(() => []);
   const settled = purchases.find(({ status }) => status !== 'pending');
   if (!settled || settled.payerId !== session.get()?.user.id) return;
-  showToast(
-    settled.status === 'succeeded' ? `${credits(settled.credits)} added` : 'Your card payment did not go through',
-  );
+  if (settled.status === 'succeeded') showToast(`${credits(settled.credits)} added`);
+  else showToast('Your card payment did not go through', 'problem');
   refreshAll();
 }
 
@@ -65,7 +64,10 @@ export function useSync(me: User) {
       checkToday();
       refreshAll();
     });
-    const stops = [generation.subscribe(refreshEssentials), onReconnect(refreshAll)];
+    const stops = [
+      generation.subscribe(() => generation.get().everything && refreshEssentials()),
+      onReconnect(refreshAll),
+    ];
     return () => {
       clearInterval(heartbeat);
       appState.remove();

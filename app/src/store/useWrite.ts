@@ -1,10 +1,10 @@
 import type { Input, Output, RouteName } from '@chalkhour/contract';
 import { useRef, useState } from 'react';
 import { asFailure, call, newKey, type Failure } from '@/services/api';
-import { refreshAll } from './connection';
+import { refreshAll, refreshShown } from './connection';
 import { applyWrite } from './replies';
 import { session } from './session';
-import { showToast } from './toast';
+import { showToast, toast } from './toast';
 
 export interface WriteState {
   busy: boolean;
@@ -23,6 +23,8 @@ export interface Write<Request> extends WriteState {
 export interface Outcomes<Request, Result> {
   /** Confirms success to the user. */
   done?: string;
+  /** Touches no lesson, credit or child, so only what is on screen needs reading again. */
+  minor?: boolean;
   onDone?(result: Result, request: Request): void;
   onRefusal?(refusal: NonNullable<Failure['refusal']>): void;
 }
@@ -30,7 +32,7 @@ export interface Outcomes<Request, Result> {
 /** Runs one change at a time, under a key that lasts until the server has answered that very request. */
 export function useAction<Request, Result>(
   act: (request: Request, key: string) => Promise<Result>,
-  { done, onDone, onRefusal }: Outcomes<Request, Result> = {},
+  { done, minor, onDone, onRefusal }: Outcomes<Request, Result> = {},
 ): Write<Request> {
   const [state, setState] = useState<{ sending?: Request; failure?: Failure }>({});
   const open = useRef<{ request: Request; key: string; running: boolean }>(null);
@@ -50,12 +52,15 @@ export function useAction<Request, Result>(
         setState({});
         onDone?.(result, request);
         if (done) showToast(done);
-        refreshAll();
+        if (minor) refreshShown();
+        else refreshAll();
       },
       (error) => {
         const failure = asFailure(error);
         open.current = failure.refusal ? null : { request, key, running: false };
         setState({ failure });
+        // An earlier confirmation would lie over the failure.
+        if (session.get()?.token === token) toast.set(null);
         if (!failure.refusal) return;
         onRefusal?.(failure.refusal);
         // Unless it is about what was typed, a refusal means that the screen was out of date.

@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { relativeTime } from '@/lib/time';
 import { capitalised, dotted, firstName } from '@/lib/words';
-import { openTarget, useStack } from '@/navigation/routes';
+import { openTarget, useStack, type ScreenProps } from '@/navigation/routes';
 import { useMe } from '@/store/session';
 import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';
@@ -41,11 +41,11 @@ const icons: Record<NoticeKind, IconName> = {
   account: 'person-outline',
 };
 
-export function Inbox() {
-  const [showing, show] = useState<'notices' | 'threads'>('notices');
+export function Inbox({ route }: ScreenProps<'Inbox'>) {
+  const [showing, show] = useState<'notices' | 'threads'>(route.params?.show ?? 'notices');
   const notices = useRead('listNotices', {});
   const threads = useRead('listThreads', {});
-  const readAll = useWrite('readNotices');
+  const readAll = useWrite('readNotices', { minor: true });
   const latest = showing === 'notices' && notices.data?.unread ? notices.data.items[0] : undefined;
   const unreadThreads = threads.data?.items.filter(({ unread }) => unread).length;
 
@@ -96,7 +96,7 @@ export function Inbox() {
 
 function NoticeRow({ notice }: { notice: Notice }) {
   const today = useToday();
-  const read = useWrite('readNotices');
+  const read = useWrite('readNotices', { minor: true });
   function open() {
     if (!notice.read) read.send({ noticeId: notice.id });
     openTarget(notice.target);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AgendaRow, Button, EmptyState, IconButton, ListScreen, Segmented, useChildFilter } from '@/components';
 import { openTab, useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
-import { useRead } from '@/store/useRead';
+import { useLessons } from '@/store/useLessons';
 
 const whenOptions = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -14,7 +14,7 @@ export function Schedule() {
   const isTutor = useMe().role === 'tutor';
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   const { studentId, chips } = useChildFilter();
-  const lessons = useRead('listBookings', { when, studentId });
+  const lessons = useLessons(when, studentId);
 
   return (
     <ListScreen

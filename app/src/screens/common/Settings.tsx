@@ -28,7 +28,7 @@ export function Settings() {
   const me = useMe();
   const sheet = useSheet<'profile' | 'email' | 'password'>();
   const agency = useRead('getAgency', {}).data;
-  const ownData = useWrite('linkOwnData', { onDone: ({ url }) => openWebLink(url) });
+  const ownData = useWrite('linkOwnData', { minor: true, onDone: ({ url }) => openWebLink(url) });
 
   return (
     <Screen title="Settings">

@@ -22,7 +22,7 @@ import { useMe } from '@/store/session';
 import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
-import { gutter, themed } from '@/theme';
+import { gutter, textScale, themed } from '@/theme';
 
 const checkEveryMs = 8000;
 
@@ -32,7 +32,7 @@ export function Thread({ route }: ScreenProps<'Thread'>) {
   const { role } = useMe();
   const thread = useRead('getThread', { id });
   const messages = useRead('listMessages', { id });
-  const read = useWrite('readThread');
+  const read = useWrite('readThread', { minor: true });
   const focused = useIsFocused();
 
   const check = useEffectEvent(() => void Promise.all([thread.refresh(), messages.refresh()]));
@@ -98,15 +98,18 @@ function Bubble({ message }: { message: Message }) {
 function Composer({ id }: { id: string }) {
   const [text, setText] = useState('');
   // Whatever was typed while the message was on its way stays.
-  const send = useWrite('sendMessage', { onDone: (_, sent) => setText((typed) => typed.replace(sent.text, '')) });
+  const send = useWrite('sendMessage', {
+    minor: true,
+    onDone: (_, sent) => setText((typed) => typed.replace(sent.text, '')),
+  });
   return (
     <>
       <WriteFailure write={send} />
       <Input
         unlabelled
         label="Message"
-        placeholder="Write a message"
-        lines={text.length > 28 || text.includes('\n') ? 3 : 1}
+        placeholder="Message"
+        lines={text.length * textScale > 24 || text.includes('\n') ? 3 : 1}
         error={text.length > limits.message ? `Use at most ${limits.message} characters` : undefined}
         value={text}
         onChangeText={setText}

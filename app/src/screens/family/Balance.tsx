@@ -22,7 +22,8 @@ import { useStack } from '@/navigation/routes';
 import { offline } from '@/store/connection';
 import { useStore } from '@/store/createStore';
 import { hasOwnWallet, useMe } from '@/store/session';
-import { useKnown, useRead } from '@/store/useRead';
+import { useChildren } from '@/store/useChildren';
+import { useRead } from '@/store/useRead';
 import { target } from '@/theme';
 import { LedgerRow } from './balance/LedgerRow';
 import { MissedWeeks } from './balance/MissedWeeks';
@@ -39,7 +40,7 @@ export function Balance() {
   const allowance = useRead('getAllowance', pays ? null : {});
   const missed = useRead('listMissedWeeks', {});
   const money = useMoneyAlerts();
-  const children = useKnown('listChildren', me.role === 'parent' ? {} : null).data?.items ?? [];
+  const children = useChildren();
   const names = (people: { name: string }[]) => listed(people.map(({ name }) => firstName(name)));
   const reads = [wallet, ledger, spending, allowance, missed, ...money.reads];
   const hasHistory = !!ledger.data?.items.length;

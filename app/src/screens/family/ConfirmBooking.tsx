@@ -3,7 +3,7 @@ import { Card, Chips, Person, Text, TextButton } from '@/components';
 import { shortDay, timeSpan, weekdayOf } from '@/lib/time';
 import { dotted, firstName, placeName } from '@/lib/words';
 import { openTab, useStack, type ScreenProps } from '@/navigation/routes';
-import { useMe } from '@/store/session';
+import { useChildren } from '@/store/useChildren';
 import { useKnown, useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
 import { lessonsIn, QuoteScreen } from './booking/QuoteScreen';
@@ -16,9 +16,7 @@ export function ConfirmBooking({ route }: ScreenProps<'ConfirmBooking'>) {
   const { tutorId, studentId, subject, level, start, durationMin, location, repeatWeekly } = request;
   const quote = useRead('quoteBooking', request);
   const tutor = useRead('getTutor', { id: tutorId });
-  const child = useKnown('listChildren', useMe().role === 'parent' ? {} : null).data?.items.find(
-    ({ id }) => id === studentId,
-  );
+  const child = useChildren().find(({ id }) => id === studentId);
   const suggestions = useKnown('listSuggestions', again ? {} : null).data?.items ?? [];
 
   const tutorParams = { id: tutorId, studentId, subject, level, durationMin, start };

@@ -1,28 +1,13 @@
-import { StyleSheet } from 'react-native';
-import {
-  Banner,
-  Button,
-  Card,
-  EmptyState,
-  HeroFigure,
-  Icon,
-  LessonRow,
-  NoteCard,
-  Section,
-  Split,
-  Spread,
-  Text,
-  type IconName,
-} from '@/components';
+import { Banner, Button, Card, EmptyState, HeroFigure, LessonRow, NoteCard, Section, Spread } from '@/components';
 import { dayAndTime, weekdayOf } from '@/lib/time';
 import { firstName } from '@/lib/words';
 import { openTab, useStack } from '@/navigation/routes';
-import { hasOwnWallet, useMe } from '@/store/session';
+import { useMe } from '@/store/session';
 import { useRead } from '@/store/useRead';
 import { HomeScreen } from '../common/HomeScreen';
 import { NoLessons } from '../common/Schedule';
 import { useMoneyAlerts } from './balance/useMoneyAlerts';
-import { againParams } from './ConfirmBooking';
+import { QuickTiles } from './home/QuickTiles';
 
 export function FamilyHome() {
   const stack = useStack();
@@ -38,7 +23,6 @@ export function FamilyHome() {
 
   const next = upcoming.data?.items.filter(({ status }) => status !== 'cancelled').slice(0, 2);
   const latestNote = noted.data?.items[0];
-  const suggestion = suggestions.data?.items[0];
 
   return (
     <HomeScreen reads={[wallet, upcoming, noted, proposed, series, suggestions, children, ...money.reads]}>
@@ -69,20 +53,7 @@ export function FamilyHome() {
         </Card>
       )}
 
-      <Split>
-        {suggestion && (
-          <Tile
-            icon="repeat"
-            label="Book again"
-            onPress={() => stack.navigate('ConfirmBooking', againParams(suggestion))}
-          />
-        )}
-        {!suggestion && me.schedulingMode === 'self' && (
-          <Tile icon="link" label="Link parent" onPress={() => stack.navigate('Settings')} />
-        )}
-        {hasOwnWallet(me) && <Tile icon="add-circle-outline" label="Top up" onPress={() => stack.navigate('TopUp')} />}
-        <Tile icon="document-text-outline" label="Notes" onPress={() => stack.navigate('Notes')} />
-      </Split>
+      <QuickTiles suggestion={suggestions.data?.items[0]} />
 
       <Section title="Next lessons">
         {next?.map((lesson) => (
@@ -105,18 +76,3 @@ export function FamilyHome() {
     </HomeScreen>
   );
 }
-
-function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
-  return (
-    <Card onPress={onPress} style={styles.tile}>
-      <Icon name={icon} size={24} />
-      <Text kind="label" centred>
-        {label}
-      </Text>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', gap: 4, paddingHorizontal: 4, paddingVertical: 12 },
-});

@@ -19,6 +19,7 @@ import { dayOf, deviceZone, relativeTime } from '@/lib/time';
 import { dotted } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useToday } from '@/store/today';
+import { useChildren } from '@/store/useChildren';
 import { useRead } from '@/store/useRead';
 import { largeText, themed } from '@/theme';
 import { noFilters, SearchFilters } from './booking/SearchFilters';
@@ -40,12 +41,14 @@ export function FindTutor() {
     timezone: deviceZone(),
     include: withFull ? 'full' : undefined,
   });
+  const children = useChildren();
   const full = tutors.data?.full ?? 0;
 
-  function open({ id, nextFreeSlot }: TutorCard) {
+  function open({ id, levels, nextFreeSlot }: TutorCard) {
     stack.navigate('Tutor', {
       id,
       ...lesson,
+      suits: children.find((child) => !child.whyNotBook && levels.includes(child.level ?? ''))?.id,
       ...(durationMin !== terms.usualLessonMin && { durationMin }),
       ...(dates && { from: dates.from }),
       ...(nextFreeSlot && { day: dayOf(nextFreeSlot) }),

@@ -1,10 +1,10 @@
 import { EmptyState, ListScreen, NoteCard, useChildFilter } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
-import { useRead } from '@/store/useRead';
+import { useLessons } from '@/store/useLessons';
 
 export function Notes({ route }: ScreenProps<'Notes'>) {
   const { studentId, chips } = useChildFilter(route.params?.studentId);
-  const lessons = useRead('listBookings', { when: 'noted', studentId });
+  const lessons = useLessons('noted', studentId);
   return (
     <ListScreen
       title="Notes"

@@ -12,7 +12,7 @@ import {
   useSlots,
   WriteButton,
 } from '@/components';
-import { dayAndTime, weeklyTime } from '@/lib/time';
+import { dayAndTime, deviceZone, weeklyTime, zoneName } from '@/lib/time';
 import { credits, dotted, firstName, placeName } from '@/lib/words';
 import { useStack, type ScreenProps } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
@@ -70,6 +70,9 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
               onChange={setRepeatWeekly}
             />
           </RowGroup>
+          {repeatWeekly && tutor.timezone !== deviceZone() && (
+            <Hint icon="globe-outline">{`Times are shown on your clock. A weekly slot follows the tutor’s, in ${zoneName(tutor.timezone)}, when the clocks change.`}</Hint>
+          )}
           <WaitingList
             tutor={tutor}
             durationMin={choice.durationMin}

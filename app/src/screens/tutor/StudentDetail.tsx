@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { EmptyState, IconButton, LessonRow, ListScreen, NoteCard, Person, Segmented, Stats } from '@/components';
 import { dotted, firstName, listed } from '@/lib/words';
 import { useStack, type ScreenProps } from '@/navigation/routes';
+import { useLessons } from '@/store/useLessons';
 import { useRead } from '@/store/useRead';
 
 const lists = [
@@ -16,7 +17,7 @@ export function StudentDetail({ route }: ScreenProps<'Student'>) {
   const { id } = route.params;
   const [when, setWhen] = useState<BookingList>('noted');
   const read = useRead('getPupil', { id });
-  const lessons = useRead('listBookings', { when, studentId: id });
+  const lessons = useLessons(when, id);
   const pupil = read.data;
   return (
     <ListScreen

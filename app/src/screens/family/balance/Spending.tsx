@@ -10,7 +10,7 @@ import { useWrite } from '@/store/useWrite';
 export function Spending({ months }: { months: MonthSpend[] }) {
   const { role } = useMe();
   const [chosen, choose] = useState<string>();
-  const statement = useWrite('linkStatement', { onDone: ({ url }) => openWebLink(url) });
+  const statement = useWrite('linkStatement', { minor: true, onDone: ({ url }) => openWebLink(url) });
   const shown = months.find(({ month }) => month === chosen) ?? months.at(-1);
   if (!shown) return null;
   const { month } = shown;

@@ -27,6 +27,7 @@ export function useBookingChoice(asked: StackParams['Tutor'], tutor: Tutor | und
     students.find(({ id }) => id === studentId) ??
     bookable.find(({ id }) => id === together[0]?.studentId) ??
     bookable.find(({ level }) => level === asked.level) ??
+    bookable.find(({ id }) => id === asked.suits) ??
     bookable[0] ??
     students[0];
   const last = together.find((lesson) => lesson.studentId === student?.id);

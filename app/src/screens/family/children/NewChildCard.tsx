@@ -9,7 +9,7 @@ export function NewChildCard({ first }: { first: boolean }) {
     <EmptyState
       icon="link"
       title={first ? 'Link your first child' : 'Link another child'}
-      detail={`Your child finds their ${terms.linkCodeLength}-character code in Settings. Or ask their other parent to invite you.`}
+      detail={`Your child finds their ${terms.linkCodeLength}-character code in Settings.`}
     >
       <WriteButton look="solid" label="Link child" onPress={() => sheet.open('link')} />
       <TextButton colour="accentText" label="Add a child who has no email" onPress={() => sheet.open('add')} />
@@ -27,7 +27,7 @@ function LinkSheet({ onClose }: Closable) {
         control={form.control}
         name="linkCode"
         label="Link code"
-        hint={`A code works once, for ${terms.linkCodeHours} hours.`}
+        hint={`From your child or their other parent. It works once, for ${terms.linkCodeHours} hours.`}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

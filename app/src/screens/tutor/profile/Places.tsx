@@ -1,35 +1,28 @@
 import { isOnline, limits } from '@chalkhour/contract';
 import { useState } from 'react';
-import { Column, IconButton, Input, MultiChips, optionsOf } from '@/components';
+import { Column, IconButton, Input, MultiChips, optionsOf, type ControlProps } from '@/components';
 import { placeName } from '@/lib/words';
 
-interface Props {
-  value: string[];
-  error?: string;
-  onChange(places: string[]): void;
-}
-
-export function Places({ value, error, onChange }: Props) {
-  const [known, setKnown] = useState(value.some(isOnline) ? value : ['online', ...value]);
+export function Places({ value, error, onChange }: ControlProps<string[]>) {
+  // A venue still being typed is the value's last item, so that saving does not lose it.
   const [typed, setTyped] = useState('');
+  const ticked = typed.trim() ? value.slice(0, -1) : value;
+  const offered = [ticked.find(isOnline) ?? 'online', ...ticked.filter((place) => !isOnline(place))];
 
-  function add() {
-    const name = typed.trim();
-    if (!name) return;
-    const venue = known.find((place) => place.toLowerCase() === name.toLowerCase()) ?? name;
-    setKnown([...new Set([...known, venue])]);
-    onChange([...new Set([...value, venue])]);
-    setTyped('');
+  function change(places: string[], venue: string) {
+    setTyped(venue);
+    onChange(venue.trim() ? [...places, venue.trim()] : places);
   }
+  const add = () => change([...new Set(value)], '');
 
   return (
     <Column gap={8}>
       <MultiChips
         label="Where you teach"
-        options={optionsOf(known, placeName)}
-        value={value}
+        options={optionsOf(offered, placeName)}
+        value={ticked}
         error={error}
-        onChange={onChange}
+        onChange={(places) => change(places, typed)}
       />
       <Input
         unlabelled
@@ -37,9 +30,8 @@ export function Places({ value, error, onChange }: Props) {
         placeholder="Add a venue"
         maxLength={limits.location}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={(venue) => change(ticked, venue)}
         onSubmitEditing={add}
-        onBlur={add}
         end={<IconButton bare label="Add this venue" icon="add" onPress={add} />}
       />
     </Column>
