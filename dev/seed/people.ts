@@ -136,4 +136,5 @@ export async function seedPeople(server: DevServer, today = new Date()) {
   await seedOffice(server, { priya, elena, jonah });
   server.clock.set(today);
   await story.runJobs();
+  for (const { api } of [priya, tom]) await api.updateMe({ emailNotes: true, emailNotices: true });
 }
