@@ -24,6 +24,15 @@ describe('reading', () => {
     expect(screen.queryByText(/last updated/)).toBeNull();
   });
 
+  test('offline, one child’s lessons are picked out of the family’s', async () => {
+    await openApp();
+    fakeApi.offline = true;
+    await tap('Schedule', 'tab');
+    await tap('Maya', 'radio');
+    expect(button(/Confirmed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline · last updated/)).toBeOnTheScreen();
+  });
+
   test('a server error keeps the last answer and says how old it is', async () => {
     await openApp();
     await wait(5 * 60_000);

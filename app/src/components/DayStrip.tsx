@@ -22,7 +22,9 @@ export function DayStrip({ days, free, chosen, onChoose }: Props) {
   const narrow = useWindowDimensions().width <= columnWidth;
   const strip = useRef<ScrollView>(null);
   const x = Math.max(0, days.indexOf(chosen) - 2) * (tileWidth + stripGap);
-  useEffect(() => strip.current?.scrollTo({ x }), [x]);
+  useEffect(() => {
+    strip.current?.scrollTo({ x });
+  }, [x]);
 
   const tiles = days.map((day) => {
     const on = day === chosen;

@@ -13,11 +13,10 @@ const instant = valid(values.instant);
 const durationMin = (text: string) => values.durationMin.safeParse(Number(text)).data;
 const flag = (text: string) => text === 'true';
 
+const signedOutScreens = { Welcome: 'welcome', SignIn: 'sign-in', SignUp: 'sign-up', ResetPassword: 'reset-password' };
+
 const screens = {
-  Welcome: 'welcome',
-  SignIn: 'sign-in',
-  SignUp: 'sign-up',
-  ResetPassword: 'reset-password',
+  ...signedOutScreens,
   Tabs: {
     screens: {
       Home: 'home',
@@ -59,8 +58,11 @@ const linksFrom = (initialRouteName: keyof StackParams): LinkingOptions<StackPar
 });
 
 export const signedInLinks = linksFrom('Tabs');
-// A link that reaches a signed-out phone is kept for later, not followed.
-export const signedOutLinks = { ...linksFrom('Welcome'), filter: () => false };
+export const signedOutLinks = {
+  ...linksFrom('Welcome'),
+  // Any other link is kept for later.
+  filter: (url: string) => Object.values(signedOutScreens).some((path) => url.endsWith(path)),
+};
 
 /** The screens of a link that was opened while signed out, to show once the user has signed in. */
 export function useLinkAwaitingSignIn() {

@@ -51,16 +51,15 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
         <>
           {!!params.lost && !start && <Banner tone="red" text="Slot no longer available. Pick another time." />}
           <Person large name={tutor.name} detail={dotted(tutor.subjects.join(', '), tutor.levels.join(', '))}>
+            <Text kind="detail">{tutor.locations.map(placeName).join(', ')}</Text>
             <Text kind="label">{credits(tutor.ratePerHour)} per hour</Text>
           </Person>
           {!!tutor.bio && <Text kind="lead">{tutor.bio}</Text>}
-          <Hint icon="location-outline">{dotted(...tutor.locations.map(placeName))}</Hint>
           {childOptions?.length === 0 && <NewChildCard first />}
           {!!childOptions?.length && (
             <Chips label="For" options={childOptions} value={student?.id} onChange={chooseStudent} />
           )}
           <LessonChoice tutor={tutor} choice={choice} onChange={choose} />
-          <SlotPicker slots={slots} />
           <RowGroup>
             <SwitchRow
               icon="repeat"
@@ -73,6 +72,7 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
           {repeatWeekly && tutor.timezone !== deviceZone() && (
             <Hint icon="globe-outline">{`Times are shown on your clock. A weekly slot follows the tutor’s, in ${zoneName(tutor.timezone)}, when the clocks change.`}</Hint>
           )}
+          <SlotPicker slots={slots} />
           <WaitingList
             tutor={tutor}
             durationMin={choice.durationMin}

@@ -26,9 +26,9 @@ export function useDraft(id: string, typed: Words, onServer: Words) {
   const sending = useRef(Promise.resolve());
 
   useEffect(() => {
-    if (safe) return draftOnDevice(id).remove();
-    draftOnDevice(id).write({ text, homework });
-    if (unreachable) return;
+    if (safe) draftOnDevice(id).remove();
+    else draftOnDevice(id).write({ text, homework });
+    if (safe || unreachable) return;
 
     async function send() {
       await call('saveNote', { id, text, homework, status: 'draft' });
