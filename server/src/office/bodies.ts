@@ -2,24 +2,23 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { limits } from '@chalkhour/contract';
 import express, { type Request, type Response } from 'express';
-import multer, { MulterError } from 'multer';
+import multer from 'multer';
+import { bounded } from '../platform/http';
 import { badField, Refusal } from '../platform/refusal';
 
 export const UPLOAD_LIMIT = `${limits.uploadBytes / 1_000_000} MB`;
 
-export const formParser = express.urlencoded({ limit: limits.bodyBytes });
+export const formParser = bounded(limits.bodyBytes, express.urlencoded({ limit: limits.bodyBytes }));
 const parseForm = promisify(formParser);
 const parseUpload = promisify(
-  multer({
-    defParamCharset: 'utf8',
-    limits: { fileSize: limits.uploadBytes, files: 1, fields: 5, fieldSize: 1000 },
-  }).single('file'),
+  bounded(
+    limits.uploadBytes + limits.bodyBytes,
+    multer({
+      defParamCharset: 'utf8',
+      limits: { fileSize: limits.uploadBytes, files: 1, fields: 5, fieldSize: 1000 },
+    }).single('file'),
+  ),
 );
-
-function tooLarge() {
-  const message = `A statement can be ${UPLOAD_LIMIT} at most. Download a shorter period.`;
-  return new Refusal(413, 'too_large', message, { file: message });
-}
 
 export async function readForm(request: Request, response: Response): Promise<Record<string, unknown>> {
   await parseForm(request, response);
@@ -41,10 +40,11 @@ export class Upload {
 }
 
 export async function readUpload(request: Request, response: Response): Promise<Record<string, unknown>> {
-  if (Number(request.get('Content-Length')) > limits.uploadBytes + limits.bodyBytes) throw tooLarge();
-  await parseUpload(request, response).catch((error: unknown) => {
-    const overLimit = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
-    throw overLimit ? tooLarge() : badField('file', 'The upload could not be read. Choose the file again.');
+  await parseUpload(request, response).catch(({ code }: { code?: string }) => {
+    if (code !== 'too_large' && code !== 'LIMIT_FILE_SIZE')
+      throw badField('file', 'The upload could not be read. Choose the file again.');
+    const message = `A statement can be ${UPLOAD_LIMIT} at most. Download a shorter period.`;
+    throw new Refusal(413, 'too_large', message, { file: message });
   });
   return { ...request.body, file: request.file && new Upload(request.file.originalname, request.file.buffer) };
 }

@@ -1,12 +1,11 @@
 import { text } from 'node:stream/consumers';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { seedAdministrator } from '../../../dev/seed/office';
-import { test } from '../../support/agency';
 import { creditsOf, statementOf, topUp } from '../../support/office';
-import { launchChromium } from '../support/chromium';
+import { test } from '../support/test';
 import { openOffice } from './officeBrowser';
 
-test('the administrator closes February, in a browser that runs no script', async ({ agency }) => {
+test('the administrator closes February, in a browser that runs no script', async ({ agency, browser }) => {
   await seedAdministrator(agency);
   const [tutor, { parent, child }] = await Promise.all([agency.tutor(), agency.family()]);
   const elena = await agency.parent({ name: 'Elena Petrova' });
@@ -18,8 +17,6 @@ test('the administrator closes February, in a browser that runs no script', asyn
   await parent.api.reportProblem({ id, text: 'Nobody came.' });
   const { paymentRef } = await topUp(parent);
 
-  const browser = await launchChromium();
-  onTestFinished(() => browser.close());
   const { page, complaints, press, follow, fill, sees, upload } = await openOffice(browser, agency.url, {
     javaScriptEnabled: false,
   });

@@ -1,10 +1,9 @@
-import { afterAll, beforeAll, expect } from 'vitest';
+import { expect } from 'vitest';
 import { seedAdministrator } from '../../../dev/seed/office';
 import { to } from '../../../server/src/office/links';
 import { busyOffice, pageRoutes } from '../../office/busyOffice';
-import { test } from '../../support/agency';
 import { axeViolations } from '../support/axe';
-import { launchChromium } from '../support/chromium';
+import { test } from '../support/test';
 import { openOffice } from './officeBrowser';
 
 const SIXTY_CHARACTERS = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Featherstone';
@@ -13,12 +12,6 @@ const looks = {
   'on a desktop': { colorScheme: 'light' },
   'in the dark at 320 px': { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
 } as const;
-
-let browser;
-beforeAll(async () => {
-  browser = await launchChromium();
-});
-afterAll(() => browser.close());
 
 async function expectSound(page, name: string) {
   expect.soft(await axeViolations(page), name).toEqual([]);
@@ -41,7 +34,7 @@ async function expectAllSound({ page, complaints }, paths: string[]) {
 
 test.for(Object.entries(looks))(
   'every page of a busy office is accessible and fits %s',
-  async ([, look], { agency }) => {
+  async ([, look], { agency, browser }) => {
     const { admin, pages, forms } = await busyOffice(agency, SIXTY_CHARACTERS);
     const office = await openOffice(browser, agency.url, look);
     await expectAllSound(office, [to.signIn, ...Object.values(pages).flat()]);
@@ -64,7 +57,7 @@ test.for(Object.entries(looks))(
   },
 );
 
-test('every page of a new agency is accessible', async ({ agency }) => {
+test('every page of a new agency is accessible', async ({ agency, browser }) => {
   await agency.sql('delete from packages; delete from agency; insert into agency default values');
   await seedAdministrator(agency);
   const office = await openOffice(browser, agency.url);
