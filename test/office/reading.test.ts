@@ -81,6 +81,11 @@ test('a row whose amount is "n/a" is reported, and the rest of a Windows-1252 fi
   expect(unread).toEqual([{ row: 6, problem: '“n/a” is not an amount.' }]);
 });
 
+test.each(['utf-8', 'windows-1252'])('a long %s file keeps an accent that first comes near its end', (encoding) => {
+  const file = rows(`${'2027-03-04;Payment for the lessons;1\n'.repeat(3000)}2027-03-04;Zoë;£5`);
+  expect(read(iconv.encode(file, encoding)).contents.lines.at(-1)).toMatchObject({ text: 'Zoë', amountMinor: 500 });
+});
+
 describe('amounts', () => {
   test.each([
     ['19.99', 1999],
@@ -179,7 +184,7 @@ test.each([
   ['an empty file', '', 'no rows with a date and an amount'],
   ['headings alone', 'Date,Details,Amount\n', 'no rows with a date and an amount'],
   ['an open quotation mark', rows('2027-03-04;A;1', '2027-03-04;"B;1', '2027-03-04;C;1'), 'Row 3 has a quotation mark'],
-  ['too many rows', rows('2027-03-04;A;1\n'.repeat(MOST_ROWS + 1)), 'can have 50,000 rows'],
+  ['too many rows', rows('2027-03-04;A;1\n'.repeat(MOST_ROWS + 1)), 'can have 20,000 rows'],
 ])('%s is refused with its cause', (_name, file, cause) => expect(() => read(file)).toThrow(cause));
 
 test('a damaged file is read or refused, and never crashes the reader', () => {

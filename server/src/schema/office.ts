@@ -52,7 +52,7 @@ export interface MonthTotals {
   change: number;
 }
 
-/** The ledger summed up to one of its lines. Only a sweep writes it, and deleting it loses nothing. */
+/** The ledger summed up to one of its lines. Deleting it loses nothing. */
 export const ledgerTotals = pgTable(
   'ledger_totals',
   {

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { daysAfter } from '../platform/time';
 import { purchases, type Transfer } from '../schema';
@@ -7,23 +7,22 @@ import { possibleReferences } from './references';
 import { essence } from './repeats';
 
 const LOOK_BACK_DAYS = 45;
-const MOST_WEIGHED = 100;
+const MOST_LOOKED_AT = 300;
 const MOST_OFFERED = 5;
 
 /** The purchases that a transfer could pay for: by transfer, of its amount, and on no statement yet. */
-const payableBy = ({ db }: Context, { amountMinor, currency }: Transfer, which: SQL | undefined) =>
-  selectPurchases(db)
+async function payableBy({ db }: Context, { amountMinor, currency }: Transfer, which: SQL) {
+  const latest = db
+    .select({ id: purchases.id })
+    .from(purchases)
     .where(
-      and(
-        which,
-        eq(purchases.method, 'transfer'),
-        eq(purchases.priceMinor, amountMinor),
-        eq(purchases.currency, currency),
-        not(hasTransfer),
-      ),
+      and(which, sql`method = 'transfer'`, eq(purchases.priceMinor, amountMinor), eq(purchases.currency, currency)),
     )
     .orderBy(desc(purchases.createdAt))
-    .limit(MOST_WEIGHED);
+    .limit(MOST_LOOKED_AT);
+  const payable = await selectPurchases(db).where(sql`${purchases.id} = any (array${latest}) and not ${hasTransfer}`);
+  return payable.sort((a, b) => b.number - a.number);
+}
 
 export const candidatesOf = (ctx: Context, transfer: Transfer, payerId: string) =>
   payableBy(ctx, transfer, eq(purchases.payerId, payerId));
@@ -31,10 +30,7 @@ export const candidatesOf = (ctx: Context, transfer: Transfer, payerId: string) 
 /** Suggestions for a person, never matches: recent purchases whose reference or payer the text resembles come first. */
 export async function likelyPurchases(ctx: Context, transfer: Transfer) {
   const day = new Date(transfer.date);
-  const recent = and(
-    gt(purchases.createdAt, daysAfter(day, -LOOK_BACK_DAYS)),
-    lt(purchases.createdAt, daysAfter(day, 2)),
-  );
+  const recent = between(purchases.createdAt, daysAfter(day, -LOOK_BACK_DAYS), daysAfter(day, 2));
   const [words, references] = [essence(transfer.text).split(' '), possibleReferences(transfer.text)];
 
   function resemblance({ paymentRef, payerName }: PurchaseRecord) {

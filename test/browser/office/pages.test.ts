@@ -13,14 +13,19 @@ const looks = {
   'in the dark at 320 px': { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
 } as const;
 
+const overflowing = () =>
+  [...document.querySelectorAll('html, main, table, td, .card, .panel, .hero, .button:not(.unseen)')]
+    .filter((box) => box.scrollWidth > box.clientWidth + 1)
+    .map((box) => box.outerHTML.slice(0, 60));
+
 async function expectSound(page, name: string) {
   expect.soft(await axeViolations(page), name).toEqual([]);
-  const cutOff = await page.evaluate(() =>
-    [...document.querySelectorAll('html, table, .card, .panel, .hero, .button:not(.unseen)')]
-      .filter((box) => box.scrollWidth > box.clientWidth + 1)
-      .map((box) => box.outerHTML.slice(0, 60)),
-  );
-  expect.soft(cutOff, name).toEqual([]);
+  // 640 px is also a desktop at 200% text, since every size is in rem.
+  const { width: usual, height } = page.viewportSize();
+  for (const width of [640, 768, 1024, usual]) {
+    await page.setViewportSize({ width, height });
+    expect.soft(await page.evaluate(overflowing), `${name} at ${width} px`).toEqual([]);
+  }
 }
 
 async function expectAllSound({ page, complaints }, paths: string[]) {

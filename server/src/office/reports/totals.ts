@@ -14,10 +14,8 @@ const findTotals = prepared((db) =>
     .from(agency)
     .leftJoin(ledgerTotals, eq(ledgerTotals.onlyRow, true)),
 );
-const noTotals = (timezone: string): Totals => ({ throughId: 0, timezone, months: {} });
 
 const findLastLine = statement<{ id: string }>('select coalesce(max(id), 0) as id from ledger');
-const lastLineId = async (ctx: Context) => Number(only(await findLastLine(ctx)).id);
 
 const sumLines = statement<{ month: string; currency: string | null } & Record<keyof MonthTotals, string | null>>(`
   select to_char(created_at at time zone $1, 'YYYY-MM') as month,
@@ -35,12 +33,6 @@ async function extend(ctx: Context, { throughId, timezone, months }: Totals, las
     for (const key of ['lessons', 'earned', 'change'] as const) total[key] += Number(sums[key]);
   }
   return { throughId: lastId, timezone, months };
-}
-
-/** The whole ledger up to this moment, by month. */
-export async function readTotals(ctx: Context) {
-  const { timezone, saved } = only(await findTotals(ctx));
-  return (await extend(ctx, saved ?? noTotals(timezone), await lastLineId(ctx))).months;
 }
 
 const findWriters = statement<{ id: string }>(`
@@ -63,12 +55,24 @@ async function presentWritersFinish(ctx: Context) {
   return writers.length === 0;
 }
 
-export async function rollUpTotals(ctx: Context) {
+/** Sums the lines since the saved totals, and saves the result if there were more of them than `leftUnsaved`. */
+async function catchUp(ctx: Context, leftUnsaved: number) {
   const { timezone, saved } = only(await findTotals(ctx));
   // Months begin at other instants in another zone.
-  const from = saved?.timezone === timezone ? saved : noTotals(timezone);
-  const lastId = await lastLineId(ctx);
-  if (lastId === from.throughId || !(await presentWritersFinish(ctx))) return;
+  const from = saved?.timezone === timezone ? saved : { throughId: 0, timezone, months: {} };
+  const lastId = Number(only(await findLastLine(ctx)).id);
+  const worthSaving = lastId - from.throughId > leftUnsaved && (await presentWritersFinish(ctx));
   const totals = await extend(ctx, from, lastId);
-  await ctx.db.insert(ledgerTotals).values(totals).onConflictDoUpdate({ target: ledgerTotals.onlyRow, set: totals });
+  if (worthSaving)
+    await ctx.db.insert(ledgerTotals).values(totals).onConflictDoUpdate({ target: ledgerTotals.onlyRow, set: totals });
+  return totals.months;
+}
+
+const LONG_TAIL = 500;
+
+/** The whole ledger up to this moment, by month. */
+export const readTotals = (ctx: Context) => catchUp(ctx, LONG_TAIL);
+
+export async function rollUpTotals(ctx: Context) {
+  await catchUp(ctx, 0);
 }

@@ -1,8 +1,10 @@
 import { counted } from '@chalkhour/contract';
+import { z } from 'zod';
 import { costOfLeaving } from '../../membership/commitments';
 import { suspendTutor, tutorCommitments } from '../../membership/suspend';
+import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging';
 import { readTutor } from '../../tutors/profile';
-import { byId, explained } from '../inputs';
+import { explained, pagedById } from '../inputs';
 import { LessonTable, listed } from '../lessons/LessonTable';
 import { to } from '../links';
 import { action, page } from '../routes';
@@ -11,9 +13,11 @@ import { Undone } from '../ui/figures';
 import { Form, Submit } from '../ui/Form';
 import { Section } from '../ui/parts';
 
-const suspensionPage = page(to.person(':id', 'suspension'), byId, async (ctx, _desk, { id }) => {
+const suspensionPage = page(to.person(':id', 'suspension'), pagedById, async (ctx, _desk, { id, cursor }) => {
   const [{ name }, commitments] = await Promise.all([readTutor(ctx, id), tutorCommitments(ctx, id)]);
   const undone = costOfLeaving(commitments);
+  const skipped = readCursor(cursor, z.int().nonnegative()) ?? 0;
+  const touched = toPage(commitments.lessons.slice(skipped), () => skipped + PAGE_SIZE, listed(ctx));
   return {
     title: `Suspend ${name}?`,
     about: 'The families are told and pay nothing. Lifting a suspension does not bring these lessons back.',
@@ -30,7 +34,7 @@ const suspensionPage = page(to.person(':id', 'suspension'), byId, async (ctx, _d
           </Form>
         </div>
         <Section title="Lessons that will be cancelled">
-          <LessonTable items={commitments.lessons.map(listed(ctx))} empty="This tutor has no future lessons." />
+          <LessonTable {...touched} empty="This tutor has no future lessons." />
         </Section>
       </>
     ),

@@ -61,7 +61,10 @@ export function readLines({ titles, headings, rows }: Table, format: Format, age
 
     const units = [cellOf(row, format.currency), amount.unit].filter(Boolean);
     const unknown = units.find((unit) => !currencyOf(unit));
-    if (unknown) return { problem: `${quoted(unknown)} is not a currency.` };
+    if (unknown)
+      return {
+        problem: `${quoted(unknown)} is not a currency. If it looks garbled, choose another character set under Columns.`,
+      };
     const currency = units.map(currencyOf)[0] ?? usualCurrency;
     const amountMinor = toMinorUnits(decimal, currency);
     if (!amountMinor)

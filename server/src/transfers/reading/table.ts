@@ -5,7 +5,7 @@ import { looksLikeAmount } from './amounts';
 import { looksLikeDate } from './dates';
 import { kindOfHeading } from './headings';
 
-export const MOST_ROWS = 50_000;
+export const MOST_ROWS = 20_000;
 export const MOST_COLUMNS = 100;
 const LONGEST_ROW = 20_000;
 /** How many rows a guess about the layout looks at. */

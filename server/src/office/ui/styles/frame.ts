@@ -93,6 +93,7 @@ export const frameStyles = css`
     gap: 1.5rem;
     width: 100%;
     max-width: 76rem;
+    container-type: inline-size;
     margin: 0 auto;
     padding: 2rem 2.5rem 4rem;
   }
@@ -115,11 +116,17 @@ export const frameStyles = css`
     align-self: start;
     gap: 0.375rem;
     min-height: 2.75rem;
+    max-width: 100%;
     margin: -0.75rem 0 -1.25rem;
     color: var(--muted);
     font-size: 0.875rem;
     font-weight: 600;
     text-decoration: none;
+  }
+  .back span {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
   .back:hover {
     color: var(--ink);

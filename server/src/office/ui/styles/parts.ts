@@ -245,21 +245,28 @@ export const partStyles = css`
   }
 
   /* A long word breaks before it widens its column past these. */
-  @media (width > 45em) {
+  @container (width > 42rem) {
     td:not(.figure) {
-      max-width: 28vw;
+      max-width: 34cqw;
     }
-    td:not(.figure, :has(.whole, .badge, .person)) {
-      max-width: 14vw;
+    td:not(.figure, :first-child, :has(.whole, .badge, .person)) {
+      max-width: 18cqw;
     }
   }
-  @media (max-width: 70em) {
+  @container (width < 56rem) {
+    .figure .row {
+      flex-wrap: wrap;
+    }
     th,
     td {
       padding-inline: 0.625rem;
     }
   }
-  @media (max-width: 45em) {
+  @container (width <= 42rem) {
+    .tabs a {
+      flex: auto;
+      padding-inline: 0.625rem;
+    }
     .card,
     .panel {
       padding: 1rem;
@@ -297,9 +304,6 @@ export const partStyles = css`
       content: attr(data-label);
       flex: none;
       color: var(--muted);
-    }
-    .figure .row {
-      flex-wrap: wrap;
     }
   }
 `;
