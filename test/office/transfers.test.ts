@@ -138,6 +138,13 @@ describe('a transfer confirmed by hand', () => {
     expect(await creditsOf(parent)).toBe(240);
   });
 
+  test('is pointed out when its line shows another amount', async ({ agency, admin }) => {
+    const { ref, confirm } = await awaitingMoney(agency);
+    await admin.submit(confirm);
+    await admin.import(statementOf([ref, '99.50']));
+    expect(await admin.read(await lastTransfer(agency))).toContain('That purchase was confirmed by hand');
+  });
+
   test('is offered first for a line with a mistyped reference, which then credits nothing', async ({
     agency,
     admin,
@@ -177,6 +184,7 @@ describe('money that waits for a person', () => {
       { status: 'succeeded', credits: 90 },
       { status: 'failed' },
     ]);
+    expect((await admin.post(`${to.purchase(purchase.id)}/confirm`)).status).toBe(409);
     expect(await admin.download('sales')).toMatchObject([{ Amount: '90.10', Credits: '90' }]);
   });
 

@@ -18,6 +18,8 @@ export function whyNotConfirm({ status, method, paidLate }: PurchaseRow, quoting
   // Left waiting, that line could be credited a second time.
   if (quoting.some((line) => line.status === 'waiting'))
     return objection('transfer_waiting', 'A transfer with this reference is waiting. Credit it from its own page.');
+  if (status === 'failed' && quoting.some((line) => line.status === 'credited'))
+    return objection('already_credited', 'The transfer with this reference has been credited as another purchase.');
   return undefined;
 }
 

@@ -10,7 +10,7 @@ import { readAccount } from '../people/person';
 import { searchPeople } from '../people/search';
 import { Choices, CreditFields, Reason } from '../ui/fields';
 import { FoldedForm, Form, Search, Submit } from '../ui/Form';
-import { Empty, Panel, Person, When } from '../ui/parts';
+import { Alert, Empty, Panel, Person, When } from '../ui/parts';
 import { money } from '../ui/wording';
 import { creditsOf } from './purchase';
 
@@ -109,9 +109,16 @@ export async function matchingForms(ctx: Context, transfer: Transfer, { quoted, 
   const candidates = search
     ? []
     : await (payerId ? candidatesOf(ctx, transfer, payerId) : likelyPurchases(ctx, transfer));
-  const likelyNew = candidates.length === 0 && transfer.doubt !== 'look_alike';
+  const confirmedAtOtherAmount =
+    quoted?.status === 'succeeded' &&
+    !quoted.hasTransfer &&
+    (transfer.doubt === 'other_amount' || transfer.doubt === 'other_currency');
+  const likelyNew = candidates.length === 0 && transfer.doubt !== 'look_alike' && !confirmedAtOtherAmount;
   return (
     <>
+      {confirmedAtOtherAmount && (
+        <Alert tone="blue">That purchase was confirmed by hand. If this is the same payment, set it aside.</Alert>
+      )}
       {candidates.length > 0 && (
         <PurchaseForm candidates={candidates} chosen={transfer.doubt === 'late' ? quoted?.id : undefined} />
       )}

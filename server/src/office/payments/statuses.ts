@@ -22,7 +22,7 @@ export const transferBadges: Record<Transfer['status'], Status> = {
 export const doubts: Record<Doubt, { brief: string; advice: string }> = {
   no_reference: {
     brief: 'No known reference',
-    advice: 'It quotes no reference that the app has given out. Look for its purchase or its family below.',
+    advice: 'It quotes no reference that the app has given out. Choose its purchase, or find its family.',
   },
   several_references: {
     brief: 'Several references',

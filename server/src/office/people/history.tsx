@@ -17,6 +17,7 @@ import { personTab } from './person';
 const lessonsPage = personTab(
   'lessons',
   pagedById.extend({ when: z.enum(['upcoming', 'past']).default('upcoming') }),
+  // A reply's type allows a Date in any text field, though only `start` is one.
   async (ctx, { id, role }, { when, cursor }) => (
     <>
       <Tabs
