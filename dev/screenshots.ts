@@ -1,16 +1,20 @@
 import { launchChromium } from '../test/browser/support/chromium';
 import { openPhone, type Phone } from '../test/browser/support/phone';
-import { startAgency } from '../test/support/agency';
 import { exportWeb } from './app/exportWeb';
+import { dropDatabase, siblingDatabase } from './database';
 import { logins, testPassword } from './logins';
+import { seedAgency } from './seed/agency';
 import { seedPeople } from './seed/people';
+import { startDevServer } from './server/devServer';
+import { runJobs } from './server/runJobs';
 
 const { webRoot, remove } = await exportWeb();
-const agency = await startAgency({ webRoot, now: null });
+const databaseUrl = siblingDatabase(`chalkhour_screenshots_${process.pid}`);
+const server = await startDevServer({ databaseUrl, webRoot });
 const browser = await launchChromium();
 
 async function phoneOf({ email }: { email: string }, colorScheme: 'light' | 'dark') {
-  const phone = await openPhone(browser, agency.url, { now: new Date(), colorScheme, deviceScaleFactor: 2 });
+  const phone = await openPhone(browser, server.url, { now: new Date(), colorScheme, deviceScaleFactor: 2 });
   await phone.page.goto('/');
   await phone.signIn({ email, password: testPassword });
   return phone;
@@ -26,8 +30,9 @@ async function shoot(phone: Phone, title: string | RegExp, name: string) {
 }
 
 try {
-  await seedPeople(agency);
-  await agency.runJobs();
+  await seedAgency(server.services);
+  await seedPeople(server);
+  await runJobs(server.services);
 
   const parent = await phoneOf(logins.parent, 'light');
   await shoot(parent, /^Hello/, 'home');
@@ -50,6 +55,7 @@ try {
   await shoot(await phoneOf(logins.tutor, 'dark'), /^Hello/, 'tutor-home-dark');
 } finally {
   await browser.close();
-  await agency.stop();
+  await server.stop();
+  await dropDatabase(databaseUrl);
   await remove();
 }

@@ -32,10 +32,10 @@ export function Loaded({ reads, rows = 3, children }: { reads: Read[]; rows?: nu
   );
 }
 
-export function Skeleton({ rows }: { rows: number }) {
+export function Skeleton({ rows, label = 'Loading' }: { rows: number; label?: string }) {
   const styles = useStyles();
   return (
-    <Column accessible role="progressbar" aria-label="Loading">
+    <Column accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rows }, (_, index) => (
         <Row key={index} style={styles.card}>
           <View style={styles.box} />

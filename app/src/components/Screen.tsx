@@ -80,7 +80,11 @@ export function ListScreen<Item extends { id: string }>(props: ListProps<Item>) 
   const page = isReady(reads) ? list.data : undefined;
   const items = page?.items ?? [];
   const loadMore = () => void list.loadMore();
-  const more = list.failure ? <Button look="outline" label="Load more" onPress={loadMore} /> : <Skeleton rows={1} />;
+  const more = list.failure ? (
+    <Button look="outline" label="Load more" onPress={loadMore} />
+  ) : (
+    <Skeleton rows={1} label="Loading more" />
+  );
 
   return (
     <Frame {...frame} scrolled={scrolled}>

@@ -202,10 +202,12 @@ test('when credits run out, Home warns, a push says so, and a top-up offers the 
   await registered;
   await phone.sees('Top up by 8 Feb to keep Wednesdays');
 
-  await Promise.all([
-    phone.sees(/^Weekly lesson on .*3 Mar.* could not be booked$/),
-    agency.advanceTo('2027-02-08T09:00:00Z'),
-  ]);
+  await Promise.all([phone.find('button', 'Open notice').waitFor(), agency.advanceTo('2027-02-08T09:00:00Z')]);
+  await phone.tap(/^Inbox/);
+  await phone.sees(/^Weekly lesson on .*3 Mar.* could not be booked$/);
+  await phone.tap('Mark all read');
+  await phone.tap('Back');
+  await phone.find('button', 'Inbox').waitFor();
   await phone.tap('Top up');
   await buyStarterPack(phone);
   await phone.tap('Book for 40 credits');

@@ -11,7 +11,7 @@ import {
   useSheet,
   WriteFailure,
 } from '@/components';
-import { openWebLink } from '@/lib/links';
+import { download } from '@/lib/download';
 import { capitalised, dotted } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useStore } from '@/store/createStore';
@@ -28,7 +28,7 @@ export function Settings() {
   const me = useMe();
   const sheet = useSheet<'profile' | 'email' | 'password'>();
   const agency = useRead('getAgency', {}).data;
-  const ownData = useWrite('linkOwnData', { minor: true, onDone: ({ url }) => openWebLink(url) });
+  const ownData = useWrite('linkOwnData', { minor: true, onDone: ({ url }) => download(url) });
 
   return (
     <Screen title="Settings">

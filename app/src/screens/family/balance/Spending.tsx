@@ -2,7 +2,7 @@ import type { MonthSpend } from '@chalkhour/contract';
 import { useState } from 'react';
 import { Divider } from 'react-native-paper';
 import { BarChart, Card, Column, Row, Section, Split, Text, WriteFailure } from '@/components';
-import { openWebLink } from '@/lib/links';
+import { download } from '@/lib/download';
 import { monthName, written } from '@/lib/time';
 import { useMe } from '@/store/session';
 import { useWrite } from '@/store/useWrite';
@@ -10,7 +10,7 @@ import { useWrite } from '@/store/useWrite';
 export function Spending({ months }: { months: MonthSpend[] }) {
   const { role } = useMe();
   const [chosen, choose] = useState<string>();
-  const statement = useWrite('linkStatement', { minor: true, onDone: ({ url }) => openWebLink(url) });
+  const statement = useWrite('linkStatement', { minor: true, onDone: ({ url }) => download(url) });
   const shown = months.find(({ month }) => month === chosen) ?? months.at(-1);
   if (!shown) return null;
   const { month } = shown;
