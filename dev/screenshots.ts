@@ -47,7 +47,7 @@ try {
   await parent.tap(/Tom Okafor/);
   await parent.on('Tutor');
   await parent.page
-    .getByRole('radio', { name: /^\d\d:00$/ })
+    .getByRole('radio', { name: /^\d\d:\d\d$/ })
     .first()
     .click();
   await shoot(parent, 'Tutor', 'tutor');
