@@ -34,7 +34,7 @@ async function readTies(ctx: Context, { id, role }: Leaver) {
   return {
     children,
     dependants,
-    family: await readFamily(ctx, id),
+    family: role === 'student' ? await readFamily(ctx, id) : undefined,
     readCommitments,
     commitments: await readCommitments(),
   };
@@ -62,12 +62,16 @@ const objectionToLeaving = async (ctx: Context, { id }: Leaver) =>
     : undefined;
 
 export async function previewDeletion(ctx: Context, user: Viewer) {
-  const { commitments, dependants } = await readTies(ctx, user);
+  const [{ commitments, dependants }, wallet, objected] = await Promise.all([
+    readTies(ctx, user),
+    user.role === 'tutor' ? undefined : walletOf(ctx, user.id),
+    objectionToLeaving(ctx, user),
+  ]);
   return {
     ...costOfLeaving(commitments),
-    creditsLeft: user.role === 'tutor' ? 0 : (await walletOf(ctx, user.id)).available,
+    creditsLeft: wallet?.available ?? 0,
     children: dependants.map(({ studentName }) => studentName),
-    whyNot: (await objectionToLeaving(ctx, user))?.message ?? null,
+    whyNot: objected?.message ?? null,
   };
 }
 

@@ -19,7 +19,9 @@ async function admit(ctx: Context, request: Request, { access }: Route, authenti
 function inputOf(request: Request, { method, input }: Route) {
   const { id } = request.params;
   if (id !== undefined && !values.id.safeParse(id).success) throw notFound('page');
-  return parseInput(input, { ...(method === 'GET' ? request.query : request.body), ...request.params });
+  // As a form sends it, a filter left empty is one not given.
+  const query = () => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
+  return parseInput(input, { ...(method === 'GET' ? query() : request.body), ...request.params });
 }
 
 function keyedRequest(ctx: Context, request: Request, name: RouteName, input: unknown) {

@@ -40,11 +40,33 @@ const findChanged = statement<Changes>(`
 /** Every bookable tutor's free time, in memory. Each read first takes in what any server has committed since the last. */
 class Directory {
   private readonly listings = new Map<string, Listing>();
+  private readonly bySubject = new Map<string, Set<Listing>>();
   private loaded?: { snapshot: string; from: Date };
   private running: Promise<unknown> = Promise.resolve();
   private queued?: Promise<void>;
 
-  async read(ctx: Context): Promise<ReadonlyMap<string, Listing>> {
+  get(id: string) {
+    return this.listings.get(id);
+  }
+
+  /** Everyone, if no subject is given. */
+  teaching(subject?: string): Iterable<Listing> {
+    return subject ? (this.bySubject.get(subject) ?? []) : this.listings.values();
+  }
+
+  private add(listing: Listing) {
+    this.listings.set(listing.id, listing);
+    for (const subject of listing.subjects)
+      this.bySubject.set(subject, (this.bySubject.get(subject) ?? new Set<Listing>()).add(listing));
+  }
+
+  private remove(id: string) {
+    const listing = this.listings.get(id);
+    listing?.subjects.forEach((subject) => this.bySubject.get(subject)?.delete(listing));
+    this.listings.delete(id);
+  }
+
+  async read(ctx: Context) {
     // A refresh under way may have begun before this caller's last write, so callers share the one after it.
     this.queued ??= this.running.then(() => {
       this.queued = undefined;
@@ -53,7 +75,7 @@ class Directory {
       return refreshing;
     });
     await this.queued;
-    return this.listings;
+    return this;
   }
 
   private async refresh(ctx: Context) {
@@ -63,16 +85,16 @@ class Directory {
     const from = this.loaded?.from ?? daysAfter(ctx.now, -1);
     const until = daysAfter(latestStart(from), LASTS_DAYS + 1);
     const { snapshot, ids } = only(await (this.loaded ? findChanged(ctx, this.loaded.snapshot) : findAll(ctx)));
-    if (!this.loaded) this.listings.clear();
+    if (!this.loaded) for (const id of this.listings.keys()) this.remove(id);
 
     for (let done = 0; done < ids.length; done += LOAD_BATCH) {
       const batch = ids.slice(done, done + LOAD_BATCH);
       const calendars = await readCalendars(ctx, batch, from, until);
-      for (const id of batch) this.listings.delete(id);
+      for (const id of batch) this.remove(id);
       for (const calendar of calendars) {
         const { id, name, subjects, levels, ratePerHour, minNoticeHours } = calendar;
         const free = freeTime(calendar, daysCovering(from, until));
-        this.listings.set(id, { id, name, subjects, levels, ratePerHour, minNoticeHours, free });
+        this.add({ id, name, subjects, levels, ratePerHour, minNoticeHours, free });
       }
     }
     this.loaded = { snapshot, from };

@@ -49,8 +49,8 @@ export async function searchTutors(
   let total = 0;
   let full = 0;
 
-  for (const listing of (await readDirectory(ctx)).values()) {
-    if ((subject && !listing.subjects.includes(subject)) || (level && !listing.levels.includes(level))) continue;
+  for (const listing of (await readDirectory(ctx)).teaching(subject)) {
+    if (level && !listing.levels.includes(level)) continue;
     const slot = nextFreeSlot(listing, wanted, ctx.now) ?? NEVER;
     if (slot === NEVER) full++;
     if (slot === NEVER && include !== 'full') continue;
