@@ -27,14 +27,13 @@ async function signIn({ email }: { email: string }) {
 }
 const [parent, tutor] = [await signIn(logins.parent), await signIn(logins.tutor)];
 
-// What the seed lacks: a draft, a proposal, a skipped week and mail that is still waiting.
+// What the seed lacks: a draft, a proposal and a skipped week, with the mail about both still waiting.
 const noted = only((await tutor.api.listBookings({ when: 'noted' })).items);
 await tutor.api.saveNote({ id: noted.id, text: 'An edit, not yet published', status: 'draft' });
 const coming = (await parent.api.listBookings()).items.filter(({ tutorId }) => tutorId === noted.tutorId);
 const [proposed, skipped] = [only(coming.slice(1)), only(coming.slice(2))];
-await tutor.api.proposeTime({ id: proposed.id, start: hoursAfter(new Date(proposed.start), 1).toISOString() });
-await parent.api.updateMe({ emailNotices: true });
 server.mailbox.mood = 'refusing';
+await tutor.api.proposeTime({ id: proposed.id, start: hoursAfter(new Date(proposed.start), 1).toISOString() });
 await tutor.api.cancelBooking({ id: skipped.id });
 await runJobs(server.services);
 

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { Refusal } from '../../server/src/platform/refusal';
-import { readStatement, withEncoding } from '../../server/src/transfers/reading/statement';
+import { readStatement } from '../../server/src/transfers/reading/statement';
 import { MOST_ROWS } from '../../server/src/transfers/reading/table';
 import { possibleReferences } from '../../server/src/transfers/references';
 
 const read = (file, choices = {}, currency = 'GBP') =>
-  readStatement(withEncoding(Buffer.from(file)), choices, currency, new Date('2027-04-01'));
+  readStatement(Buffer.from(file), choices, currency, new Date('2027-04-01'));
 
 const rows = (...lines) => `Date;Details;Amount\n${lines.join('\n')}`;
 const amountOf = (cell, currency?) => read(rows(`2027-03-04;Lessons;${cell}`), {}, currency).contents;

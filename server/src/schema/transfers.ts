@@ -26,7 +26,6 @@ export const bankStatements = pgTable(
     filename: text().notNull(),
     /** Kept only until it is imported, since it also lists what the agency spends. */
     file: bytes(),
-    encoding: text().notNull(),
     /** The headings that its lines' text came from. */
     layout: text(),
     leftOut: jsonb().$type<LeftOut>(),

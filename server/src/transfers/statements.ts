@@ -5,7 +5,7 @@ import { conflict, found } from '../platform/refusal';
 import { daysAfter } from '../platform/time';
 import { agency, bankStatements } from '../schema';
 import { planImport } from './plan';
-import { readStatement, withEncoding, type Choices } from './reading/statement';
+import { readStatement, type Choices } from './reading/statement';
 import { readTable } from './reading/table';
 
 const DRAFT_DAYS = 7;
@@ -15,9 +15,8 @@ export const findStatement = async ({ db }: Context, id: string) =>
 
 /** Keeps a file for its preview, unless it holds no table at all. Nothing is credited. */
 export async function uploadStatement({ db, now }: Transaction, filename: string, file: Buffer) {
-  const { encoding } = withEncoding(file);
-  readTable(file, encoding);
-  const draft = { filename, file, encoding, createdAt: now };
+  readTable(file);
+  const draft = { filename, file, createdAt: now };
   return only(await db.insert(bankStatements).values(draft).returning({ id: bankStatements.id }));
 }
 
@@ -33,9 +32,9 @@ const alreadyImported = () => conflict('already_imported', 'This statement has a
 export async function importStatement(tx: Transaction, id: string, choices: Choices) {
   // Imports take turns on the agency's row, so that each sees the lines of the one before.
   const { currency } = only(await tx.db.select().from(agency).for('update'));
-  const { file, encoding } = await findStatement(tx, id);
+  const { file } = await findStatement(tx, id);
   if (!file) throw alreadyImported();
-  const plan = await planImport(tx, readStatement({ file, encoding }, choices, currency, tx.now));
+  const plan = await planImport(tx, readStatement(file, choices, currency, tx.now));
   if (!plan) throw conflict('ambiguous', 'Say how to read this statement before you import it.');
 
   const { layout, leftOut, planned } = plan;

@@ -16,7 +16,7 @@ const statementPage = page(
   to.statement(':id'),
   statementAndChoices,
   async (ctx, { agency }, { id, cursor, choices }) => {
-    const { filename, file, encoding, leftOut, importedAt } = await findStatement(ctx, id);
+    const { filename, file, leftOut, importedAt } = await findStatement(ctx, id);
     const back = { label: 'Bank statements', href: to.statements };
     if (importedAt && leftOut) {
       const about = (
@@ -27,7 +27,7 @@ const statementPage = page(
       return { title: 'Imported statement', about, back, body: await importedOutcome(ctx, id, leftOut, cursor) };
     }
 
-    const reading = readStatement({ file: found(file, 'statement'), encoding }, choices, agency.currency, ctx.now);
+    const reading = readStatement(found(file, 'statement'), choices, agency.currency, ctx.now);
     const plan = await planImport(ctx, reading);
     const matches = plan && countPlanned(plan, 'credited');
     return {

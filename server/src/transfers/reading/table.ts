@@ -1,5 +1,6 @@
+import { isUtf8 } from 'node:buffer';
+import { legacyHookDecode as decode } from '@exodus/bytes/encoding.js';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { badField } from '../../platform/refusal';
 import { looksLikeAmount } from './amounts';
 import { looksLikeDate } from './dates';
@@ -87,10 +88,9 @@ function readRows(text: string) {
   throw badField('file', `A statement can have ${MOST_ROWS.toLocaleString('en')} rows. Download a shorter period.`);
 }
 
-/** Finds the table in a bank's file. */
-export function readTable(file: Buffer, encoding: string): Table {
-  if (!iconv.encodingExists(encoding)) throw notAStatement();
-  const all = readRows(iconv.decode(file, encoding));
+/** Finds the table in a bank's file. It decodes as a browser would, which Node 20's own decoder does not for €. */
+export function readTable(file: Buffer, encoding = isUtf8(file) ? 'UTF-8' : 'Windows-1252'): Table {
+  const all = readRows(decode(file, encoding));
   const opening = all.slice(0, SAMPLE_ROWS);
 
   const known = opening.findIndex(isHeadingRow);
