@@ -106,6 +106,11 @@ test('a monthly limit bounds what a delegated child books or moves into a month'
   expect(await race(book(tuesday(1)), book(tuesday(2)))).toEqual(['ok', 'over_limit']);
   expect(await child.api.getAllowance()).toMatchObject({ monthlyLimit: 100, usedThisMonth: 80 });
   expect((await child.api.getWallet()).available).toBe(20);
+  expect(await child.api.quoteBooking({ ...first, start: tuesday(3), durationMin: 30 })).toMatchObject({
+    available: 20,
+    balanceAfter: 0,
+    refusal: null,
+  });
 
   const inMarch = await book(tuesday(4));
   await refused(child.api.moveBooking({ id: inMarch.id, start: tuesday(3) }), 409, 'over_limit');

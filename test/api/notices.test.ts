@@ -12,7 +12,8 @@ test('reminders come the day before and an hour before, once each, and only the 
   await book();
   for (const now of ['2027-02-01T16:59:00Z', DAY_BEFORE, tuesday(0, '15:59'), tuesday(0, '16:00'), tuesday(0, '16:30')])
     await agency.advanceTo(now);
-  for (const person of [parent, child, tutor]) {
+  expect((await inbox(tutor)).map(({ kind }) => kind)).toEqual(['starting', 'booked', 'account']);
+  for (const person of [parent, child]) {
     expect(await inbox(person, 'reminder')).toMatchObject([{ createdAt: '2027-02-01T17:00:00.000Z' }]);
     expect(await inbox(person, 'starting')).toMatchObject([{ createdAt: tuesday(0, '16:00') }]);
   }
@@ -80,4 +81,14 @@ test('notices are marked read one at a time or all together, by their reader alo
   expect(await unread()).toBe(2);
   await child.api.readNotices({ noticeId, andEarlier: true });
   expect(await unread()).toBe(0);
+});
+
+test('a notice leaves out the name of its own reader', async ({ agency }) => {
+  const { child, tutor, book } = await scene(agency);
+  await book();
+  expect(await inbox(tutor, 'booked')).toMatchObject([{ body: 'Maths for Maya.' }]);
+  expect(await inbox(child)).toMatchObject([
+    { body: 'Maths with Tom Okafor.' },
+    { title: 'Priya Raman is now linked to you as a parent' },
+  ]);
 });

@@ -120,6 +120,7 @@ test('a blocked date is no miss and does not reset the count', async ({ agency }
   await tutor.api.saveAvailability({ blockedDates: ['2027-03-09'] });
   await agency.advanceTo(monday(2));
   expect(await inbox(parent, 'missed')).toHaveLength(1);
+  expect(await inbox(parent, 'cancelled')).toMatchObject([{ title: 'No lesson on Tue 9 Mar: the tutor is away' }]);
   expect((await seriesOf(parent)).active).toBe(true);
   await agency.advanceTo(monday(3));
   expect((await seriesOf(parent)).active).toBe(false);

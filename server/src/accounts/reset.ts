@@ -38,7 +38,7 @@ export const mailResetCode: Delivery<{ userId: string; email: string }> = {
         paragraphs: [
           `Enter this code in the app within ${terms.resetCodeMinutes} minutes. If you did not ask for it, you need do nothing.`,
         ],
-        cards: [{ label: 'Your code', text: code }],
+        cards: [{ label: 'Your code', text: code, isCode: true }],
       },
       footer: { text: await agencySignature(ctx) },
     });

@@ -6,6 +6,7 @@ import { concerns, seeingAs } from '../accounts/household';
 import { viewerColumns } from '../accounts/sessions';
 import { describe } from '../lessons/announce';
 import { selectLessons, type LessonRecord } from '../lessons/records';
+import { spell } from '../notices/phrases';
 import { contextOf, type Context, type Services, type Transaction } from '../platform/context';
 import { instantParam, only, param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
@@ -59,14 +60,14 @@ const findFeedLessons = prepared((db) =>
 /** RFC 5545 forbids them, and a strict calendar drops the whole feed for one. */
 const withoutControls = (text: string) => text.replace(/[^\P{Cc}\t\r\n]/gu, '');
 
-const toEvent = ({ publicUrl }: Context, lesson: LessonRecord) => ({
+const toEvent = ({ publicUrl }: Context, viewer: Viewer, lesson: LessonRecord) => ({
   id: lesson.id,
   sequence: lesson.revision,
   stamp: lesson.revisedAt,
   lastModified: lesson.revisedAt,
   start: lesson.start,
   end: lesson.end,
-  summary: withoutControls(describe(lesson)),
+  summary: withoutControls(spell(describe(lesson), 'UTC', viewer.id)),
   location: withoutControls(lesson.location),
   url: `${publicUrl}/app/lesson/${lesson.id}`,
   status: lesson.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
@@ -81,7 +82,7 @@ export const calendarRouter = (services: Services) =>
       name: 'Chalkhour lessons',
       prodId: '//Chalkhour//Lessons//EN',
       ttl: REFRESH_SECONDS,
-      events: lessons.map((lesson) => toEvent(ctx, lesson)),
+      events: lessons.map((lesson) => toEvent(ctx, viewer, lesson)),
     });
     // RFC 5545 ends every line with CRLF, the last too.
     response.type('text/calendar').set('Cache-Control', 'no-store').send(`${calendar.toString()}\r\n`);

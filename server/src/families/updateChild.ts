@@ -1,7 +1,7 @@
 import { counted, type Parsed } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
 import { requireLevel } from '../agency/agency';
-import { say } from '../notices/phrases';
+import { addressing, say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
 import type { Caller } from '../platform/handlers';
 import { raise } from '../platform/refusal';
@@ -25,14 +25,14 @@ export async function updateChild(
     await set({ delegatedBy: delegated ? parent.id : null });
     await tell(
       delegated
-        ? say`${family.studentName} now manages their own lessons`
-        : say`A parent now manages lessons for ${family.studentName}`,
+        ? addressing(id, 'You now manage your own lessons', `${family.studentName} now manages their own lessons`)
+        : say`A parent now manages lessons for ${addressing(id, 'you', family.studentName)}`,
     );
   }
   if (monthlyLimit !== undefined && monthlyLimit !== family.monthlyLimit) {
     await set({ monthlyLimit });
     const limit = monthlyLimit === null ? 'no monthly limit' : `a monthly limit of ${counted(monthlyLimit, 'credit')}`;
-    await tell(say`${family.studentName} now has ${limit}`);
+    await tell(say`${addressing(id, 'You now have', `${family.studentName} now has`)} ${limit}`);
   }
   if (name ?? level) raise(childRules.edit(family));
   if (name) await tx.db.update(users).set({ name }).where(eq(users.id, id));

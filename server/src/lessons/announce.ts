@@ -1,11 +1,13 @@
 import { notify, type Announcement } from '../notices/notify';
+import { addressing, say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
 import type { LessonRecord } from './records';
 
-type Named = Pick<LessonRecord, 'subject' | 'studentName' | 'tutorName'>;
+type Named = Pick<LessonRecord, 'subject' | 'studentId' | 'studentName' | 'tutorId' | 'tutorName'>;
 
-export const describe = ({ subject, studentName, tutorName }: Named) =>
-  `${subject} for ${studentName} with ${tutorName}`;
+/** "Maths for Maya with Tom", less the name of whoever reads it. */
+export const describe = ({ subject, studentId, studentName, tutorId, tutorName }: Named) =>
+  say`${subject}${addressing(studentId, '', ` for ${studentName}`)}${addressing(tutorId, '', ` with ${tutorName}`)}`;
 
 /** Tells the tutor, the student and the parents, unless `news` says otherwise. The notice opens the lesson. */
 export const announce = (

@@ -16,6 +16,11 @@ export const cancelLesson =
     }
     const cancelled = await callOff(tx, lesson, charge > 0 ? 'charged' : 'released');
     await recordSkip(tx, cancelled);
-    await announceCancelled(tx, cancelled, `${caller.name} cancelled it.`, caller.id);
+    await announceCancelled(
+      tx,
+      cancelled,
+      `${caller.role === 'tutor' ? 'The tutor' : caller.name} cancelled it.`,
+      caller.id,
+    );
     return showLesson(tx, caller, cancelled);
   };

@@ -62,17 +62,22 @@ export async function planLessons(
   const costOf = (which: (lesson: Lesson) => boolean) =>
     replacing.filter(which).reduce((sum, lesson) => sum + lesson.costCredits, 0);
   const available = means.available + costOf((lesson) => lesson.payerId === payerId);
-  const taken: Date[] = [];
+  const limit = payerId === studentId ? null : means.monthlyLimit;
+  const months: { from: Date; until: Date; room: number; spent: number }[] = [];
+  let needed = 0;
 
-  async function breaksLimit(start: Date) {
-    if (means.monthlyLimit === null || payerId === studentId) return false;
+  /** What a monthly limit leaves for the month of a date. A lesson that is replaced may always keep its own share. */
+  async function monthAround(start: Date, monthlyLimit: number) {
+    const known = months.find(({ from, until }) => from <= start && start < until);
+    if (known) return known;
     const { from, until, used } = await usageAround(ctx, studentId, start);
-    const inMonth = (other: Date) => from <= other && other < until;
     const freed = costOf(
-      (lesson) => lesson.bookedById === studentId && lesson.payerId !== studentId && inMonth(lesson.start),
+      (lesson) =>
+        lesson.bookedById === studentId && lesson.payerId !== studentId && from <= lesson.start && lesson.start < until,
     );
-    const added = (taken.filter(inMonth).length + 1) * costCredits - freed;
-    return added > 0 && used + added > means.monthlyLimit;
+    const month = { from, until, room: Math.max(0, monthlyLimit - used) + freed, spent: 0 };
+    months.push(month);
+    return month;
   }
 
   async function decide(start: Date): Promise<WeekOutcome> {
@@ -80,14 +85,19 @@ export async function planLessons(
     const tutorsReason = whyNotFree(diary, start, durationMin);
     if (tutorsReason) return tutorsReason;
     if (meets(studentBusy, lessonSpan(start, durationMin))) return 'student_busy';
-    if (await breaksLimit(start)) return 'over_limit';
-    taken.push(start);
-    return taken.length * costCredits > available ? 'credits_short' : 'booked';
+    if (limit !== null) {
+      const month = await monthAround(start, limit);
+      if (month.spent + costCredits > month.room) return 'over_limit';
+      month.spent += costCredits;
+    }
+    needed += costCredits;
+    return needed > available ? 'credits_short' : 'booked';
   }
 
   const dates: Plan['dates'] = [];
   for (const date of wanted) dates.push({ ...date, outcome: date.outcome ?? (await decide(date.start)) });
-  return { wish, dates, costCredits, available };
+  const allowed = months.length > 0 ? months.reduce((sum, { room }) => sum + room, 0) : Infinity;
+  return { wish, dates, costCredits, available: Math.min(available, allowed) };
 }
 
 const slotTaken = objection('slot_taken', 'Slot no longer available');

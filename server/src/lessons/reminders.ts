@@ -36,6 +36,8 @@ export const remindOfLessons: Sweep = {
         await changeLesson(tx, lesson, { reminded: 'day_before' });
         await announce(tx, lesson, {
           kind: 'reminder',
+          // Twenty-five a week would bury a tutor's other notices.
+          to: [lesson.studentId],
           title: say`Reminder: ${lesson.subject} on ${lesson.start}`,
           body: say`${describe(lesson)}, ${lesson.location}.`,
         });

@@ -4,7 +4,7 @@ import { tellFamily } from '../families/announce';
 import { showChild } from '../families/children';
 import { readFamily } from '../families/family';
 import { addLink, studentWithCode } from '../families/linkCodes';
-import { say } from '../notices/phrases';
+import { addressing, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import type { Caller } from '../platform/handlers';
 import { writeOnce } from '../platform/idempotency';
@@ -38,7 +38,7 @@ async function redeemCode(tx: Transaction, parent: Caller, linkCode: string) {
     tx,
     studentId,
     parent.id,
-    say`${parent.name} is now linked to ${family.studentName} as a parent`,
+    say`${parent.name} is now linked to ${addressing(studentId, 'you', family.studentName)} as a parent`,
     body,
   );
   return showChild(tx, parent, studentId);

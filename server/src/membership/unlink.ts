@@ -5,7 +5,7 @@ import { childRules } from '../families/children';
 import { ownFamily, type Family } from '../families/family';
 import { noLinkCode } from '../families/linkCodes';
 import { isFreeToCancel } from '../lessons/rules';
-import { say } from '../notices/phrases';
+import { addressing, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import { param } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
@@ -55,7 +55,7 @@ export async function dropLink(
     tx,
     studentId,
     parentId,
-    say`${name} is no longer linked to ${studentName}`,
+    say`${name} is no longer linked to ${addressing(studentId, 'you', studentName)}`,
     say`They no longer see or pay for new lessons.`,
   );
 }

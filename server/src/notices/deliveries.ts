@@ -1,3 +1,4 @@
+import type { NoticeTarget } from '@chalkhour/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { viewerColumns } from '../accounts/sessions';
 import type { Context } from '../platform/context';
@@ -28,17 +29,22 @@ async function stillToSend({ db, now }: Context, { noticeId }: Waiting) {
   return row && { reader: row.reader, notice: showNotice(row.notice, row.reader.timezone) };
 }
 
+function buttonFor(target: NoticeTarget): [label: string, screen: string] {
+  if (target.kind === 'lesson') return ['Open the lesson', `lesson/${target.id}`];
+  return target.kind === 'balance' ? ['Open your balance', 'balance'] : ['Open your schedule', 'schedule'];
+}
+
 export const mailNotice: Delivery<Waiting> = {
   name: 'mail_notice',
   async send(ctx, waiting) {
     const due = await stillToSend(ctx, waiting);
     if (!due) return;
     const { id, title, body, target } = due.notice;
-    const screen = target.kind === 'lesson' ? `lesson/${target.id}` : 'inbox';
+    const [label, screen] = buttonFor(target);
     await mailSubscriber(ctx, due.reader, 'emailNotices', `notice ${id}`, {
       heading: title,
       paragraphs: [body],
-      button: { label: 'Open in Chalkhour', url: `${ctx.publicUrl}/app/${screen}` },
+      button: { label, url: `${ctx.publicUrl}/app/${screen}` },
     });
   },
 };

@@ -31,13 +31,13 @@ const findNotices = prepared((db) =>
 );
 
 export const showNotice = (
-  { id, kind, title, body, target, read, createdAt }: typeof notices.$inferSelect,
+  { id, userId, kind, title, body, target, read, createdAt }: typeof notices.$inferSelect,
   zone: string,
 ) => ({
   id: String(id),
   kind,
-  title: spell(title, zone),
-  body: spell(body, zone),
+  title: spell(title, zone, userId),
+  body: spell(body, zone, userId),
   target,
   read,
   createdAt,

@@ -6,7 +6,7 @@ export interface Letter {
   heading: string;
   paragraphs: string[];
   /** Set apart on a card: a note, its homework, a code. */
-  cards?: { label: string; text: string }[];
+  cards?: { label: string; text: string; isCode?: boolean }[];
   button?: { label: string; url: string };
 }
 
@@ -20,6 +20,7 @@ const styles = {
   body: 'margin:0;background:#fff;color:#000;font:16px/1.5 Inter,-apple-system,Segoe UI,Roboto,Helvetica,Arial,sans-serif',
   column: 'max-width:520px;margin:0 auto;padding:32px 20px;overflow-wrap:anywhere',
   card: 'margin:16px 0;padding:16px;background:#F0F4F8;border:1px solid #D0D8DC;border-radius:12px',
+  code: 'font-size:32px;font-weight:700;letter-spacing:4px',
   footer: 'margin-top:32px;padding-top:16px;border-top:1px solid #D0D8DC;color:#666;font-size:13px',
 };
 
@@ -47,10 +48,10 @@ export const letterAsHtml = (
           {paragraphs.map((paragraph) => (
             <p key={paragraph}>{paragraph}</p>
           ))}
-          {cards.map(({ label, text }) => (
+          {cards.map(({ label, text, isCode }) => (
             <div key={label} style={styles.card}>
               <div style="color:#0B756A;font-size:13px;font-weight:700">{label}</div>
-              <div style="white-space:pre-wrap">{text}</div>
+              <div style={isCode ? styles.code : 'white-space:pre-wrap'}>{text}</div>
             </div>
           ))}
           {button && (

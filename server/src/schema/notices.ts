@@ -4,8 +4,10 @@ import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { userId } from './accounts';
 import { instant, risingId } from './columns';
 
-/** Words with instants left in them, to be put in the zone of whoever reads them. */
-export type Phrase = (string | { at: string; as: 'day' | 'time' })[];
+/** Words to be finished for whoever reads them: instants go in their zone, and a person may be "you". */
+export type Phrase = (
+  string | { at: string; as: 'day' | 'time' } | { userId: string; toThem: string; toOthers: string }
+)[];
 
 export const notices = pgTable(
   'notices',

@@ -13,7 +13,7 @@ import { latestDateAnywhere, wallClock } from '../platform/zones';
 import { series, tutors } from '../schema';
 import { noNoticeOrGap, requireCalendar } from '../slots/calendar';
 import { announceSeries } from './announce';
-import { announceMisses, isMiss, shortDatesOf } from './misses';
+import { announceMisses, announceTutorAway, isMiss, shortDatesOf } from './misses';
 import { alreadyDecided, selectSeries, standingLessons, type SeriesRecord } from './records';
 
 const MISSES_THAT_STOP = 2;
@@ -33,6 +33,7 @@ async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<Se
   await announceMisses(tx, plan, weekly);
 
   const { outcome } = only(plan.dates);
+  if (outcome === 'blocked') await announceTutorAway(tx, weekly, start);
   const misses = outcome === 'booked' ? 0 : weekly.misses + Number(isMiss(outcome));
   const today = clock.dateAt(tx.now);
   return {

@@ -1,5 +1,5 @@
 import type { WeekOutcome } from '@chalkhour/contract';
-import { describe } from '../lessons/announce';
+import { announce, describe } from '../lessons/announce';
 import type { Plan } from '../lessons/plan';
 import { notify } from '../notices/notify';
 import { dayOnly, say } from '../notices/phrases';
@@ -37,3 +37,13 @@ export async function announceMisses(
     });
   }
 }
+
+/** A blocked date is no miss, but a family that is not told would turn up. */
+export const announceTutorAway = (tx: Transaction, weekly: SeriesRecord, start: Date) =>
+  announce(tx, weekly, {
+    kind: 'cancelled',
+    to: [weekly.studentId],
+    title: say`No lesson on ${dayOnly(start)}: the tutor is away`,
+    body: say`${describe(weekly)} keeps its weekly slot.`,
+    target: { kind: 'schedule' },
+  });

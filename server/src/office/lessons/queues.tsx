@@ -1,7 +1,6 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { nameOf } from '../../accounts/household';
-import { describe } from '../../lessons/announce';
 import { findLessons } from '../../lessons/records';
 import { UNMARKED_DAYS, unmarkedFor } from '../../lessons/unmarked';
 import { NIL_ID, PAGE_PROBE, readCursor, timeAndId, toPage } from '../../platform/paging';
@@ -12,7 +11,7 @@ import { pageOf } from '../paging';
 import { page } from '../routes';
 import { Badge, Tabs, When } from '../ui/parts';
 import { Table } from '../ui/Table';
-import { excerpt } from '../ui/wording';
+import { lessonName, excerpt } from '../ui/wording';
 import { reportBadges } from './lesson';
 import { LessonTable, listed } from './LessonTable';
 
@@ -75,7 +74,7 @@ export const problemsPage = page(to.problems, filters, async ({ db }, _desk, { s
           columns={{
             Lesson: (report) => (
               <>
-                <a href={to.lesson(report.bookingId)}>{describe(report)}</a>
+                <a href={to.lesson(report.bookingId)}>{lessonName(report)}</a>
                 <small>
                   <When at={report.start} />
                 </small>

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { describe } from '../../lessons/announce';
 import { listLessons } from '../../lessons/lists';
 import { purchases } from '../../schema';
 import { entryNames, listLedger } from '../../wallet/history';
@@ -11,7 +10,7 @@ import { to } from '../links';
 import { purchaseTable } from '../payments/purchaseList';
 import { Tabs, When } from '../ui/parts';
 import { Table } from '../ui/Table';
-import { figure, money } from '../ui/wording';
+import { lessonName, figure, money } from '../ui/wording';
 import { personTab } from './person';
 
 const lessonsPage = personTab(
@@ -47,7 +46,7 @@ const ledgerPage = personTab('ledger', pagedById, async (ctx, person, { cursor }
       },
       Details: ({ lesson, purchase, reason }) => (
         <>
-          {lesson && <div>{describe(lesson)}</div>}
+          {lesson && <div>{lessonName(lesson)}</div>}
           {purchase && `${purchase.packageName} · ${money(purchase.priceMinor, purchase.currency)}`}
           {reason}
         </>

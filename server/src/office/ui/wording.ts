@@ -43,3 +43,9 @@ export function excerpt(text: string, length: number) {
   const characters = [...text];
   return characters.length > length ? `${characters.slice(0, length).join('')}…` : text;
 }
+
+export const lessonName = ({
+  subject,
+  studentName,
+  tutorName,
+}: Record<'subject' | 'studentName' | 'tutorName', string>) => `${subject} for ${studentName} with ${tutorName}`;
