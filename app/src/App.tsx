@@ -9,6 +9,7 @@ import { Toast } from '@/components/Toast';
 import { Navigation } from '@/navigation/Navigation';
 import { PortsContext, type Ports } from '@/services/ports';
 import { restoreReplies } from '@/store/replies';
+import { finishSignOuts } from '@/store/signOut';
 import { columnWidth, fontFiles, themes } from '@/theme';
 
 export function App({ ports }: { ports: Ports }) {
@@ -19,6 +20,7 @@ export function App({ ports }: { ports: Ports }) {
   useEffect(() => {
     void restoreReplies().then(() => setRestored(true));
   }, []);
+  useEffect(() => finishSignOuts(), []);
 
   const { card, page, line } = theme.palette;
   return (

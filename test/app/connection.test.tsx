@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { bankTransfer, cardPayment, createBilling } from '@/services/billing';
-import { lesson, quote, transfer } from './support/canned';
+import { endSession, leftOpen, startSession } from '@/store/session';
+import { lesson, parent, quote, transfer } from './support/canned';
 import { fakeApi } from './support/fakeApi';
 import { heading, openApp, tap, type, wait } from './support/phone';
 
@@ -61,6 +62,26 @@ describe('reading', () => {
 });
 
 describe('writing', () => {
+  test('an offline sign-out outlasts later sessions, and is retried without signing the next user out', async () => {
+    await openApp();
+    fakeApi.offline = true;
+    await tap('Settings');
+    await tap('Sign out');
+    act(() => {
+      startSession({ token: 'second', user: parent });
+      endSession();
+      startSession({ token: 'third', user: parent });
+    });
+    await wait(20_000);
+    expect(leftOpen.read()).toEqual(['canned']);
+
+    fakeApi.offline = false;
+    fakeApi.refusals.signOut = { status: 401, code: 'signed_out', message: 'Sign in' };
+    await wait(20_000);
+    expect(leftOpen.read()).toBeNull();
+    expect(heading('Hello, Priya')).toBeOnTheScreen();
+  });
+
   test('offline, top-up and linking are disabled with the reason', async () => {
     await openApp();
     fakeApi.offline = true;

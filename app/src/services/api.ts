@@ -29,10 +29,14 @@ export const asFailure = (error: unknown) =>
 export const newKey = () =>
   [Date.now(), Math.random() * 2 ** 52, Math.random() * 2 ** 52].map((n) => Math.floor(n).toString(36)).join('-');
 
-export async function call<Name extends RouteName>(name: Name, input: Input<Name>, key = newKey()) {
+export async function call<Name extends RouteName>(
+  name: Name,
+  input: Input<Name>,
+  key = newKey(),
+  token = routes[name].access === 'public' ? undefined : session.get()?.token,
+) {
   const route = routes[name];
   const { method, url, body } = toRequest(name, input);
-  const token = route.access === 'public' ? undefined : session.get()?.token;
   const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': method === 'GET' ? undefined : key };
 
   const reply = await client.request<unknown>({ method, url, headers, data: body }).catch(() => null);

@@ -1,5 +1,6 @@
 import { routes, type Output, type User } from '@chalkhour/contract';
 import { createContext, use } from 'react';
+import { z } from 'zod';
 import { stored } from '@/services/stored';
 import { createStore } from './createStore';
 import { toast } from './toast';
@@ -24,8 +25,13 @@ export function updateUser(user: User) {
   session.set({ ...present, user });
 }
 
+/** The tokens of sessions that have ended here and not yet on the server. */
+export const leftOpen = stored('left open', z.array(z.string()));
+
 export function endSession() {
+  const tokens = leftOpen.read();
   if (savedIsOurs()) localStorage.clear();
+  if (tokens) leftOpen.write(tokens);
   toast.set(null);
   session.set(null);
 }

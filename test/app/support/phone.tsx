@@ -23,6 +23,7 @@ beforeEach(() => {
 afterEach(() => {
   cleanup();
   endSession();
+  localStorage.clear();
   jest.clearAllTimers();
   expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, inject } from 'vitest';
+import { apiClient } from '../../../dev/client';
 import { deviceHolds, writeDevice } from '../support/deviceStorage';
 import { openOnFakeApi } from '../support/fakeServer';
 import { cutApi, eventually, test } from '../support/test';
@@ -55,6 +56,25 @@ test('nothing of the last user is kept or shown, not for one frame', async ({ ag
     await phone.sees(/offline/i);
   }
   expect(phone.complaints).toEqual([]);
+});
+
+test('signing out offline ends the session on the server later, even after a restart', async ({ agency, phoneOf }) => {
+  const phone = await phoneOf(await agency.parent());
+  const kept = () => phone.page.evaluate(() => ({ ...localStorage }));
+  const { token } = JSON.parse((await kept()).session);
+  const api = apiClient(agency.url, token);
+
+  const reconnect = await cutApi(phone);
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.on('Chalkhour');
+  expect(await kept()).toEqual({ 'left open': JSON.stringify([token]) });
+  await expect(api.getMe()).resolves.toMatchObject({ role: 'parent' });
+
+  await reconnect();
+  await phone.page.reload();
+  await eventually(kept).toEqual({});
+  await expect(api.getMe()).rejects.toMatchObject({ status: 401 });
 });
 
 test('a second tab, which cannot open the cache, is signed in and works', async ({ agency, phoneOf }) => {
