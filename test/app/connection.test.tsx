@@ -1,13 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
 import { bankTransfer, cardPayment, createBilling } from '@/services/billing';
 import { endSession, leftOpen, startSession } from '@/store/session';
-import { lesson, parent, quote, transfer } from './support/canned';
+import { lesson, parent, quote, transfer, tutorUser } from './support/canned';
 import { fakeApi } from './support/fakeApi';
 import { heading, openApp, tap, type, wait } from './support/phone';
 
 const button = (name) => screen.getByRole('button', { name });
 
 describe('reading', () => {
+  test.each([parent, tutorUser])(
+    'Home tells a $role that lessons failed to load, not that there are none',
+    async (user) => {
+      fakeApi.refusals.listBookings = { status: 500 };
+      await openApp({ user });
+      expect(screen.getByText('This can’t be shown')).toBeOnTheScreen();
+      expect(screen.queryByText(/Nothing coming up|No lessons yet/)).toBeNull();
+    },
+  );
+
   test('a slow read shows what is known, then the banner after 15 seconds, and recovers by itself', async () => {
     await openApp();
     await wait(5 * 60_000);

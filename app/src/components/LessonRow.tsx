@@ -1,7 +1,7 @@
 import type { Booking } from '@chalkhour/contract';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dayOf, daysBetween, dayAndMonth, longDay, relativeDay, time, written } from '@/lib/time';
-import { capitalised, dotted, firstName, placeName } from '@/lib/words';
+import { capitalised, dotted, firstName, placeName, shortName } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
 import { useToday } from '@/store/today';
@@ -25,7 +25,7 @@ export const statusBadges: Record<Booking['status'], BadgeProps> = {
 export function useLessonTitle() {
   const { role } = useMe();
   return ({ subject, studentName }: Pick<Booking, 'subject' | 'studentName'>) =>
-    dotted(subject, role !== 'student' && firstName(studentName));
+    dotted(subject, role === 'parent' && firstName(studentName), role === 'tutor' && shortName(studentName));
 }
 
 interface Props {
@@ -43,6 +43,8 @@ export function LessonRow({ lesson, dated, badge: ownBadge }: Props) {
   const daysAway = daysBetween(useToday(), lesson.start);
   const title = useLessonTitle()(lesson);
   const detail = dotted(role === 'tutor' ? lesson.level : lesson.tutorName, placeName(lesson.location));
+  // On a small phone the chevron would push the status onto a line of its own.
+  const roomy = useWindowDimensions().width >= 380 && !largeText;
   const badge = ownBadge ?? statusBadges[lesson.status];
   const day = daysAway > 0 && daysAway < 14 ? written(lesson.start, 'EEE d') : dayAndMonth(lesson.start);
   return (
@@ -69,7 +71,7 @@ export function LessonRow({ lesson, dated, badge: ownBadge }: Props) {
           {detail}
         </Text>
       </Column>
-      {!largeText && <Chevron />}
+      {roomy && <Chevron />}
     </Card>
   );
 }

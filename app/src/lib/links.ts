@@ -9,6 +9,9 @@ export function openWebLink(url: string) {
   else refuse();
 }
 
+/** Meeting services show their addresses without the "https://". */
+export const withScheme = (typed: string) => (/^[\w-]+\../.test(typed) ? `https://${typed}` : typed);
+
 // Brackets count only in pairs, and punctuation at the end belongs to the sentence.
 const webAddress = /(\b(?:https?:\/\/|www\.)(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s<>().,;:!?'"’”\]]|\([^\s<>()]*\)))/i;
 
@@ -16,5 +19,5 @@ const webAddress = /(\b(?:https?:\/\/|www\.)(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s
 export const withLinks = (text: string) =>
   text.split(webAddress).map((part, index) => ({
     text: part,
-    url: index % 2 ? values.webUrl.safeParse(part.replace(/^www\./i, 'https://www.')).data : undefined,
+    url: index % 2 ? values.webUrl.safeParse(withScheme(part)).data : undefined,
   }));

@@ -28,6 +28,8 @@ const twelveHour = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' })
 
 export const written = (iso: string, pattern: string) => format(parseISO(iso), pattern);
 
+/** Whole minutes since 1970. */
+export const minuteOf = (date: Date) => Math.floor(date.getTime() / 60_000);
 export const dayOf = (iso: string) => written(iso, 'yyyy-MM-dd');
 export const daysAfter = (day: string, count: number) => format(addDays(parseISO(day), count), 'yyyy-MM-dd');
 export const daysBetween = (from: string, to: string) => differenceInCalendarDays(parseISO(to), parseISO(from));

@@ -22,5 +22,11 @@ export function initials(name: string) {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
+/** "Sam K.", for a tutor who teaches more than one Sam. */
+export function shortName(name: string) {
+  const [, last] = Array.from(initials(name));
+  return last && name !== firstName(name) ? `${firstName(name)} ${last}.` : name;
+}
+
 /** Splits a card number or a reference into fours, which are easier to read and retype. */
 export const inFours = (text: string, separator: string) => text.match(/[^\s-]{1,4}/g)?.join(separator) ?? '';

@@ -10,7 +10,7 @@ import { generation, offline, refreshAll } from './connection';
 import { refresh } from './loading';
 import { hasOwnWallet, session, updateUser } from './session';
 import { showToast } from './toast';
-import { checkToday } from './today';
+import { checkClock } from './today';
 import { useKnown } from './useRead';
 
 const heartbeatMs = 4000;
@@ -56,12 +56,12 @@ export function useSync(me: User) {
   useEffect(() => {
     refreshEssentials();
     const heartbeat = setInterval(() => {
-      checkToday();
+      checkClock();
       if (offline.get() && AppState.currentState !== 'background') void refresh('getMe', {});
     }, heartbeatMs);
     const appState = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
-      checkToday();
+      checkClock();
       refreshAll();
     });
     const stops = [

@@ -3,7 +3,7 @@ import { App } from '@/App';
 import { bankTransfer, cardPayment, createBilling } from '@/services/billing';
 import { offline } from '@/store/connection';
 import { endSession, startSession } from '@/store/session';
-import { checkToday } from '@/store/today';
+import { checkClock } from '@/store/today';
 import { localPush } from '../../../dev/app/localPush';
 import { tokenizeTestCard } from '../../../dev/app/testTokenizer';
 import { cannedNow, parent } from './canned';
@@ -17,7 +17,7 @@ beforeEach(() => {
   complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
   fakeApi.reset();
   offline.set(false);
-  checkToday();
+  checkClock();
 });
 
 afterEach(() => {

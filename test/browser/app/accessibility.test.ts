@@ -53,6 +53,7 @@ for (const [setting, options] of Object.entries(settings)) {
   });
 }
 
+const desktop = { width: 1280, height: 800 };
 const lists = ['listBookings', 'listLedger', 'listChildren', 'searchTutors'];
 const states = {
   loading: { shows: '[role=progressbar]', switches: { delayMs: 600_000 } },
@@ -73,11 +74,26 @@ const states = {
   },
 };
 
+// The screens share the code for these states, so each is tried in just one, by turns. Settings needs no answer.
+test.for(['parent', 'tutor'])(
+  'on a desktop, every %s screen says that it is loading, offline or failed',
+  async (who, { browser }) => {
+    const { user, stops } = tours[who];
+    const phone = await openOnFakeApi(browser, inject('webRoot'), { user, viewport: desktop });
+    for (const [index, { path }] of stops.filter(({ act, path }) => !act && path !== 'settings').entries()) {
+      const { shows, switches } = [states.loading, states.offline, states.failed][index % 3];
+      phone.api.reset();
+      Object.assign(phone.api, switches);
+      await phone.page.goto(`/app/${path}`);
+      await phone.page.locator(shows).filter({ visible: true }).waitFor();
+      expect.soft(await faultsOf(phone), path).toEqual([]);
+    }
+    await phone.context.close();
+  },
+);
+
 test.for(Object.keys(states))('on a desktop, each tab has an accessible %s state', async (state, { browser }) => {
-  const phone = await openOnFakeApi(browser, inject('webRoot'), {
-    user: parent,
-    viewport: { width: 1280, height: 800 },
-  });
+  const phone = await openOnFakeApi(browser, inject('webRoot'), { user: parent, viewport: desktop });
   Object.assign(phone.api, states[state].switches);
   for (const path of ['home', 'find', 'schedule', 'balance', 'children']) {
     await phone.page.goto(`/app/${path}`);

@@ -21,9 +21,9 @@ test('a forgotten password is reset by an emailed code', async ({ agency, phoneO
   const parent = await agency.parent();
   const phone = await phoneOf();
   await phone.tap('Sign in');
+  await phone.fill({ Email: parent.email });
   await phone.tap('Forgot your password?');
   await phone.on('Reset password');
-  await phone.fill({ Email: parent.email });
   await phone.tap('Email me a code');
   await eventually(() => agency.mailTo(parent)).toHaveLength(1);
   await phone.fill({ Code: agency.mailTo(parent)[0].text.match(/\b\d{6}\b/)[0], 'New password': 'a new password' });

@@ -221,7 +221,7 @@ test('a series that stopped after two misses is resumed from Home', async ({ age
   await agency.advanceTo('2027-02-15T09:00:00Z');
   await agency.grant(parent, 400);
   const phone = await phoneOf(parent);
-  await phone.sees('Weekly Maths on Wednesdays has stopped');
+  await phone.sees('Weekly Maths on Wednesdays is paused');
   await phone.tap('Resume');
   await phone.tap(/^Resume and book/);
   await phone.on('Schedule');
@@ -272,4 +272,15 @@ test('the browser’s back and forward buttons follow the screens, and a reload 
   await phone.page.reload();
   await phone.sees('Thu 4 Feb, 17:00–18:00');
   expect(new URL(phone.page.url()).pathname).toBe('/app/confirm');
+});
+
+test('a lesson is made weekly on Confirm Booking, without going back', async ({ agency, phoneOf }) => {
+  await agency.tutor();
+  const student = await agency.student({ credits: 160 });
+  const phone = await phoneOf(student);
+  await chooseLesson(phone, 'Wednesday 3 February', '17:00');
+  await phone.tap('Make it weekly');
+  await phone.tap('Confirm 4 lessons');
+  await phone.on('Schedule');
+  expect((await student.api.listSeries()).items).toMatchObject([{ weekday: 3, startMin: 17 * 60, active: true }]);
 });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { apiClient } from '../../../dev/client';
-import { cutApi, eventually, test } from '../support/test';
+import { cutApi, eventually, loseNextAnswer, test } from '../support/test';
 
 test('a new tutor is led through a profile and hours to waiting for approval', async ({ agency, phoneOf }) => {
   const login = { email: 'nadia@example.com', password: 'a long password' };
@@ -19,7 +19,7 @@ test('a new tutor is led through a profile and hours to waiting for approval', a
     'About you': 'Patient.',
     'Credits per hour': '42',
     'Add a venue': 'Elm Hall',
-    'Meeting link': '',
+    'Meeting link': 'meet.example.com/nadia',
   });
   await phone.tap(/^Time zone/);
   await phone.fill({ 'Nearest big city': 'new y' });
@@ -40,6 +40,7 @@ test('a new tutor is led through a profile and hours to waiting for approval', a
   const api = apiClient(agency.url, (await agency.visitor.signIn(login)).token);
   expect(await api.getTutorProfile()).toMatchObject({
     ratePerHour: 42,
+    meetingUrl: 'https://meet.example.com/nadia',
     locations: ['online', 'Elm Hall'],
     timezone: 'America/New_York',
     missing: ['approval'],
@@ -71,6 +72,28 @@ test('blocking dates keeps their lesson and shows it, and the tutor cancels it a
   await eventually(() => tutor.api.getAvailability()).toMatchObject({ blockedDates: [] });
 });
 
+test('a holiday’s lessons are cancelled together, and no others, even when an answer is lost', async ({
+  agency,
+  phoneOf,
+}) => {
+  const tutor = await agency.tutor();
+  const student = await agency.student({ name: 'Sam Khan', credits: 200 });
+  for (const day of [1, 2, 3, 4, 8]) await agency.book(student, { tutor, start: `2027-02-0${day}T17:00:00Z` });
+  await tutor.api.saveAvailability({ blockedDates: [1, 2, 3, 4].map((day) => `2027-02-0${day}`) });
+  const phone = await phoneOf(tutor);
+  await phone.tab('Availability');
+  await phone.tap('Show all 4');
+  await eventually(() => phone.text('Maths · Sam K.').count()).toBe(4);
+
+  await loseNextAnswer(phone, '/bookings/*/cancel');
+  await phone.tap('Cancel all 4');
+  await phone.sees(/^They are on 1–4 Feb/);
+  await phone.tap('Cancel 4 lessons');
+  await phone.tap('Try again');
+  await phone.seesNo(/outside your hours/);
+  expect(await student.api.getWallet()).toEqual({ available: 160, held: 40 });
+});
+
 test('extra hours, a minimum notice and a gap are set', async ({ agency, phoneOf }) => {
   const tutor = await agency.tutor({ blocks: [] });
   const phone = await phoneOf(tutor);
@@ -98,6 +121,19 @@ test('Join opens the tutor’s meeting link', async ({ agency, phoneOf }) => {
   await phone.tap(/Confirmed/);
   const [opened] = await Promise.all([phone.context.waitForEvent('page'), phone.tap('Join')]);
   await eventually(() => opened.url()).toBe(meetingUrl);
+});
+
+test('Home, left open, offers Join from 15 minutes before a lesson until its end', async ({ agency, phoneOf }) => {
+  const tutor = await agency.tutor({ meetingUrl: `${agency.url}/health` });
+  await agency.book(await agency.student({ credits: 40 }), { tutor, start: '2027-02-01T10:00:00Z' });
+  const phone = await phoneOf(tutor);
+  expect(await phone.text('Join').count()).toBe(0);
+  await phone.context.clock.setSystemTime('2027-02-01T09:45:00Z');
+  await phone.sees('Maths · Maya starts at 10:00', 'Join');
+  await phone.context.clock.setSystemTime('2027-02-01T10:30:00Z');
+  await phone.sees('Maths · Maya started at 10:00');
+  await phone.context.clock.setSystemTime('2027-02-01T11:00:00Z');
+  await phone.seesNo('Join');
 });
 
 async function twoHeldLessons(agency) {

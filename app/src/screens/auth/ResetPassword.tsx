@@ -1,15 +1,19 @@
 import { terms } from '@chalkhour/contract';
 import { useState } from 'react';
 import { Field, Screen, Text, TextButton, WriteButton, WriteFailure } from '@/components';
+import { createStore } from '@/store/createStore';
 import { startSession } from '@/store/session';
 import { useRouteForm } from '@/store/useRouteForm';
 import { useWrite } from '@/store/useWrite';
+
+/** What was typed on Sign in. As a route parameter it would be left in the browser's history. */
+export const emailToReset = createStore('');
 
 export function ResetPassword() {
   const [sentTo, setSentTo] = useState<string>();
   const { control, write, submit } = useRouteForm(
     'requestResetCode',
-    { email: '' },
+    { email: emailToReset.get() },
     { onDone: (_, { email }) => setSentTo(email) },
   );
   if (sentTo) return <NewPassword email={sentTo} />;

@@ -14,7 +14,7 @@ export function Welcome() {
     >
       <Column gap={18} style={styles.brand}>
         <Image aria-hidden source={require('../../../assets/logo.png')} style={styles.logo} />
-        <View accessible role="heading" aria-label="Chalkhour">
+        <View accessible role="heading" aria-level={1} aria-label="Chalkhour">
           <Text kind="wordmarkLight" style={styles.chalk}>
             CHALK
           </Text>

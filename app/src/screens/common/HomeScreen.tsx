@@ -7,8 +7,9 @@ import { useMe } from '@/store/session';
 import { useToday } from '@/store/today';
 import { useRead, type Read } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
+import { StartingLessons } from './lesson/StartingLessons';
 
-/** What every role's Home has: the greeting, the inbox, Settings, and the one question about email. */
+/** What every role's Home has: the greeting, the inbox, Settings, a lesson that is due, and the one question about email. */
 export function HomeScreen({ reads, children }: { reads: Read[]; children: ReactNode }) {
   const stack = useStack();
   const me = useMe();
@@ -27,6 +28,7 @@ export function HomeScreen({ reads, children }: { reads: Read[]; children: React
   );
   return (
     <Screen title={`Hello, ${firstName(me.name)}`} subtitle={longDay(today)} actions={actions} reads={reads}>
+      <StartingLessons />
       {children}
       {!me.emailAsked && <EmailQuestion />}
     </Screen>

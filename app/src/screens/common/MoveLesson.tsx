@@ -1,5 +1,15 @@
 import type { Booking } from '@chalkhour/contract';
-import { Card, Hint, Person, Screen, SlotPicker, useLessonTitle, useSlots, WriteButton } from '@/components';
+import {
+  Card,
+  Hint,
+  Person,
+  Screen,
+  SlotPicker,
+  StaleBanner,
+  useLessonTitle,
+  useSlots,
+  WriteButton,
+} from '@/components';
 import { dayAndTime, dayOf, weeklyTime } from '@/lib/time';
 import { useStack, type ScreenProps } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
@@ -59,11 +69,12 @@ function NewTime({ lesson, how }: { lesson: Booking; how: keyof typeof ways }) {
         />
       }
     >
+      <StaleBanner reads={[slots.read]} />
       <Card>
         <Person
           name={how === 'propose' ? lesson.studentName : lesson.tutorName}
           title={title}
-          detail={`Now ${dayAndTime(lesson.start)} · ${durationMin} min`}
+          detail={`Now ${dayAndTime(lesson.start)} · ${durationMin}\u00A0min`}
         />
       </Card>
       <Hint>{ways[how].hint}</Hint>

@@ -3,6 +3,7 @@ import { AgendaRow, Button, EmptyState, IconButton, ListScreen, Segmented, useCh
 import { openTab, useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
 import { useLessons } from '@/store/useLessons';
+import { useKnown } from '@/store/useRead';
 
 const whenOptions = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -32,7 +33,11 @@ export function Schedule() {
             detail="Lessons move here, with their notes, once they are over."
           />
         ) : isTutor ? (
-          <EmptyState icon="calendar-outline" title="No lessons yet" detail="Families book the hours that you offer.">
+          <EmptyState
+            icon="calendar-outline"
+            title="Nothing coming up"
+            detail="Families book the hours that you offer."
+          >
             <Button label="Check your hours" onPress={() => openTab('Availability')} />
           </EmptyState>
         ) : (
@@ -47,8 +52,9 @@ export function Schedule() {
 }
 
 export function NoLessons() {
+  const hadLessons = !!useKnown('listBookings', { when: 'past' }).data?.items.length;
   return (
-    <EmptyState icon="calendar-outline" title="No lessons yet – Find a tutor">
+    <EmptyState icon="calendar-outline" title={hadLessons ? 'Nothing coming up' : 'No lessons yet – Find a tutor'}>
       <Button label="Find a tutor" onPress={() => openTab('FindTutor')} />
     </EmptyState>
   );

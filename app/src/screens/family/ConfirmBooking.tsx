@@ -59,6 +59,13 @@ export function ConfirmBooking({ route }: ScreenProps<'ConfirmBooking'>) {
           </Person>
         </Card>
       )}
+      {!repeatWeekly && !book.busy && !book.unanswered && (
+        <TextButton
+          colour="accentText"
+          label="Make it weekly"
+          onPress={() => stack.setParams({ repeatWeekly: true })}
+        />
+      )}
       {(again || quote.data?.refusal?.code === 'slot_taken') && !book.unanswered && (
         <TextButton
           colour="accentText"

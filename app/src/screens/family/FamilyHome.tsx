@@ -1,5 +1,16 @@
-import { Banner, Button, Card, EmptyState, HeroFigure, LessonRow, NoteCard, Section, Spread } from '@/components';
-import { dayAndTime, weekdayOf } from '@/lib/time';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  HeroFigure,
+  LessonRow,
+  Loaded,
+  NoteCard,
+  Section,
+  Spread,
+} from '@/components';
+import { dayAndTime } from '@/lib/time';
 import { firstName } from '@/lib/words';
 import { openTab, useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
@@ -16,7 +27,6 @@ export function FamilyHome() {
   const upcoming = useRead('listBookings', { when: 'upcoming' });
   const noted = useRead('listBookings', { when: 'noted' });
   const proposed = useRead('listBookings', { when: 'proposed' });
-  const series = useRead('listSeries', {});
   const suggestions = useRead('listSuggestions', {});
   const children = useRead('listChildren', me.role === 'parent' ? {} : null);
   const money = useMoneyAlerts();
@@ -25,7 +35,7 @@ export function FamilyHome() {
   const latestNote = noted.data?.items[0];
 
   return (
-    <HomeScreen reads={[wallet, upcoming, noted, proposed, series, suggestions, children, ...money.reads]}>
+    <HomeScreen reads={[wallet, upcoming, noted, proposed, suggestions, children, ...money.reads]}>
       {proposed.data?.items.map(({ id, tutorName, subject, start }) => (
         <Banner
           key={id}
@@ -33,15 +43,6 @@ export function FamilyHome() {
           action={{ label: 'Review', onPress: () => stack.navigate('Lesson', { id }) }}
         />
       ))}
-      {series.data?.items
-        .filter(({ actions }) => actions.includes('resume'))
-        .map(({ id, subject, nextStart }) => (
-          <Banner
-            key={id}
-            text={`Weekly ${subject} on ${weekdayOf(nextStart)}s has stopped`}
-            action={{ label: 'Resume', onPress: () => stack.navigate('ConfirmSeries', { id }) }}
-          />
-        ))}
       {money.alerts}
 
       {wallet.data && (
@@ -64,7 +65,7 @@ export function FamilyHome() {
             <Button label="Link or add a child" onPress={() => openTab('Children')} />
           </EmptyState>
         ) : (
-          next?.length === 0 && <NoLessons />
+          <Loaded reads={[upcoming]}>{next?.length === 0 && <NoLessons />}</Loaded>
         )}
       </Section>
 

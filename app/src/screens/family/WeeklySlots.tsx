@@ -23,7 +23,7 @@ import { WaitRow } from './booking/WaitingList';
 const stateWords: Record<Series['state'], string> = {
   active: 'Active',
   ended: 'Ended',
-  missed: 'Stopped: two weeks missed',
+  missed: 'Paused: two weeks missed',
   linked: 'Waiting for a parent',
 };
 

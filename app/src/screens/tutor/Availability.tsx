@@ -1,9 +1,7 @@
 import { counted, type Availability as Offered } from '@chalkhour/contract';
 import {
-  Banner,
   Chips,
   IconButton,
-  LessonRow,
   ListRow,
   optionsOf,
   RowGroup,
@@ -18,6 +16,7 @@ import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
 import { BlockDatesSheet, ExtraHoursSheet } from './availability/DateSheets';
+import { LessonsOutside } from './availability/LessonsOutside';
 import { Week } from './availability/Week';
 
 interface Props {
@@ -35,14 +34,7 @@ export function Availability() {
     >
       {offered && (
         <>
-          {offered.lessonsOutside.length > 0 && (
-            <Banner
-              text={`${counted(offered.lessonsOutside.length, 'booked lesson is', 'booked lessons are')} outside your hours, and will go ahead unless you move or cancel.`}
-            />
-          )}
-          {offered.lessonsOutside.map((lesson) => (
-            <LessonRow key={lesson.id} dated lesson={lesson} />
-          ))}
+          <LessonsOutside lessons={offered.lessonsOutside} />
           <Week offered={offered} />
           <DaysOff offered={offered} />
           <Extras offered={offered} />

@@ -8,6 +8,7 @@ import {
   Icon,
   LessonRow,
   ListRow,
+  Loaded,
   Person,
   RowGroup,
   Section,
@@ -60,11 +61,13 @@ export function TutorHome() {
           <LessonRow key={lesson.id} dated={todays.length === 0} lesson={lesson} />
         ))}
         {live.length === 0 && (
-          <EmptyState
-            icon="calendar-outline"
-            title="Nothing coming up"
-            detail="Lessons appear here as families book your hours."
-          />
+          <Loaded reads={[upcoming]}>
+            <EmptyState
+              icon="calendar-outline"
+              title="Nothing coming up"
+              detail="Lessons appear here as families book your hours."
+            />
+          </Loaded>
         )}
       </Section>
       {week.data && profile.data?.approved && (

@@ -15,6 +15,7 @@ import {
   useSheet,
   WriteButton,
 } from '@/components';
+import { withScheme } from '@/lib/links';
 import { useStack } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
 import { useRouteForm } from '@/store/useRouteForm';
@@ -85,7 +86,7 @@ function ProfileForm({ profile, catalog }: { profile: Profile; catalog: Output<'
         label="Meeting link"
         hint="Optional. It shows as “Join” on your online lessons."
         kind="url"
-        read={(typed) => typed || null}
+        read={(typed) => withScheme(typed) || null}
       />
       <Controlled control={control} name="timezone">
         {(field) => <ZonePicker {...field} />}

@@ -86,6 +86,9 @@ function Weeks({ quote: { dates, costCredits } }: { quote: Quote }) {
           </Line>
         ))}
       </Card>
+      {timesDiffer && (
+        <Hint icon="globe-outline">The time shifts because your clocks and the tutor’s do not change together.</Hint>
+      )}
     </Section>
   );
 }
