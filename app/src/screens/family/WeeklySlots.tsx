@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   EmptyState,
+  Hint,
   Person,
   Row,
   Screen,
@@ -35,6 +36,9 @@ export function WeeklySlots() {
       {series.data?.items.map((each) => (
         <SeriesCard key={each.id} series={each} />
       ))}
+      {series.data?.items.some(({ active, actions }) => active && actions.includes('end')) && (
+        <Hint>Going away? Skip a week from its lesson in Schedule once it is booked, up to four weeks ahead.</Hint>
+      )}
       {series.data?.items.length === 0 && (
         <EmptyState
           icon="repeat"
