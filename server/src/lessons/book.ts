@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Parsed } from '@chalkhour/contract';
 import { bookingParty, lockBookingParty } from '../families/family';
 import { say } from '../notices/phrases';
@@ -33,36 +34,39 @@ export function asOffered(wish: Wish, { name, subjects, levels, locations }: Cal
   };
 }
 
-const insertLesson = statement<{ id: string }>(`
+const insertLesson = statement(`
   with known as (select id from threads where student_id = $1 and tutor_id = $2),
   opened as (insert into threads (student_id, tutor_id, active_at) select $1, $2, $14 where not exists (table known) returning id)
   insert into bookings (student_id, tutor_id, payer_id, booked_by_id, subject, level, location, duration_min,
-    starts_at, ends_at, cost_credits, series_id, series_date, created_at, revised_at, thread_id)
-  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $14, (table known union all table opened))
-  returning id`);
+    starts_at, ends_at, cost_credits, series_id, series_date, created_at, revised_at, id, thread_id)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $14, $15, (table known union all table opened))`);
 
 /** Books what a plan found bookable, each lesson with its hold, and gives their ids. */
-export async function savePlan(tx: Transaction, { wish, dates, costCredits }: Plan, seriesId?: string) {
+export function savePlan(tx: Transaction, { wish, dates, costCredits }: Plan, seriesId?: string) {
   const { studentId, tutorId, payerId, bookedById, subject, level, location, durationMin } = wish;
   const what = [studentId, tutorId, payerId, bookedById, subject, level, location, durationMin];
-  const ids: string[] = [];
-  for (const { start, seriesDate } of dates.filter(({ outcome }) => outcome === 'booked')) {
-    const { id } = only(
-      await insertLesson(
-        tx,
-        ...what,
-        start,
-        minutesAfter(start, durationMin),
-        costCredits,
-        seriesId,
-        seriesDate,
-        tx.now,
-      ),
-    );
-    await placeHold(tx, { id, payerId, tutorId, costCredits });
-    ids.push(id);
-  }
-  return ids;
+  return Promise.all(
+    dates
+      .filter(({ outcome }) => outcome === 'booked')
+      .map(async ({ start, seriesDate }) => {
+        const id = randomUUID();
+        await Promise.all([
+          insertLesson(
+            tx,
+            ...what,
+            start,
+            minutesAfter(start, durationMin),
+            costCredits,
+            seriesId,
+            seriesDate,
+            tx.now,
+            id,
+          ),
+          placeHold(tx, { id, payerId, tutorId, costCredits }),
+        ]);
+        return id;
+      }),
+  );
 }
 
 export async function announceBooked(tx: Transaction, viewer: Viewer, lessonId: string, what = 'Lesson booked for') {

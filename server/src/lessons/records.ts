@@ -64,12 +64,22 @@ export async function lockLesson(tx: Transaction, reader: Reader, id: string) {
   return lockThenRead(tx, peopleIn(people), () => readLesson(tx, reader, id));
 }
 
+const prepareUpdate = (columns: string[]) =>
+  prepared((db) =>
+    db
+      .update(bookings)
+      .set(Object.fromEntries(columns.map((column) => [column, sql`${param(column)}`])))
+      .where(eq(bookings.id, param('id'))),
+  );
+const updates: Record<string, ReturnType<typeof prepareUpdate>> = {};
+
 export async function changeLesson(
   tx: Transaction,
   lesson: LessonRecord,
   changes: Partial<Lesson>,
 ): Promise<LessonRecord> {
-  await tx.db.update(bookings).set(changes).where(eq(bookings.id, lesson.id));
+  const columns = Object.keys(changes);
+  await (updates[columns.join()] ??= prepareUpdate(columns))(tx, { ...changes, id: lesson.id });
   return { ...lesson, ...changes };
 }
 

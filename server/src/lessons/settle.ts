@@ -8,15 +8,19 @@ import { changeLesson, revised, type LessonRecord } from './records';
 
 // The two ways that a hold ends. Callers hold the locks of the lesson's people.
 
-export async function markAndCharge(tx: Transaction, lesson: LessonRecord, status: 'held' | 'no_show') {
-  await settleHold(tx, lesson, 'charged');
-  return changeLesson(tx, lesson, { status, payment: 'charged', proposedStart: null });
-}
+type Ending = Partial<LessonRecord> & { payment: 'released' | 'charged' };
 
-export async function callOff(tx: Transaction, lesson: LessonRecord, payment: 'released' | 'charged' = 'released') {
-  await settleHold(tx, lesson, payment);
-  return changeLesson(tx, lesson, { status: 'cancelled', payment, ...revised(lesson, tx.now) });
-}
+const endHold = async (tx: Transaction, lesson: LessonRecord, ending: Ending) =>
+  (await Promise.all([settleHold(tx, lesson, ending.payment), changeLesson(tx, lesson, ending)]))[1];
+
+export const markAndCharge = (tx: Transaction, lesson: LessonRecord, status: 'held' | 'no_show') =>
+  endHold(tx, lesson, { status, payment: 'charged', proposedStart: null });
+
+export const callOff = (tx: Transaction, lesson: LessonRecord, payment: Ending['payment'] = 'released') =>
+  endHold(tx, lesson, { status: 'cancelled', payment, ...revised(lesson, tx.now) });
+
+export const releaseAll = (tx: Transaction, lessons: LessonRecord[]) =>
+  Promise.all(lessons.map((lesson) => callOff(tx, lesson)));
 
 const addSkippedDate = statement('update series set skipped_dates = skipped_dates || to_jsonb($2::text) where id = $1');
 

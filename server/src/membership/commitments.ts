@@ -1,6 +1,6 @@
 import { and, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { peopleIn, selectLessons } from '../lessons/records';
-import { announceCancelled, callOff } from '../lessons/settle';
+import { announceCancelled, releaseAll } from '../lessons/settle';
 import type { Context, Transaction } from '../platform/context';
 import { instantParam, prepared } from '../platform/database';
 import { bookings, series } from '../schema';
@@ -43,5 +43,5 @@ export const costOfLeaving = (commitments: Commitments) => ({
 export async function unwind(tx: Transaction, commitments: Commitments, why: string, except?: string) {
   const seriesIds = commitments.series.map(({ id }) => id);
   if (seriesIds.length > 0) await tx.db.update(series).set({ state: 'ended' }).where(inArray(series.id, seriesIds));
-  for (const lesson of commitments.lessons) await announceCancelled(tx, await callOff(tx, lesson), why, except);
+  for (const lesson of await releaseAll(tx, commitments.lessons)) await announceCancelled(tx, lesson, why, except);
 }

@@ -10,7 +10,8 @@ export function openPool(url: string, log: Logger, max = 10, queryTimeoutMs?: nu
   const pool = new pg.Pool({
     connectionString: url,
     max,
-    // Queries sent together on one connection share a round trip, and still run in the order sent.
+    // Queries sent together on one connection share a round trip, and still run in the order sent. Send together
+    // only writes that are one step each: a later step would outlive the rollback if another failed.
     pipeline: true,
     query_timeout: queryTimeoutMs,
     connectionTimeoutMillis: 10_000,

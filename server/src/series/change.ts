@@ -3,7 +3,7 @@ import { bookingParty } from '../families/family';
 import { describe } from '../lessons/announce';
 import { objectionToFirst } from '../lessons/plan';
 import { isFreeToCancel } from '../lessons/rules';
-import { callOff } from '../lessons/settle';
+import { releaseAll } from '../lessons/settle';
 import { dayOnly, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import type { Caller, Viewer } from '../platform/handlers';
@@ -56,7 +56,7 @@ export const quoteChange = async (ctx: Context, viewer: Viewer, change: Parsed<'
 
 export async function changeSeries(tx: Transaction, caller: Caller, change: Parsed<'changeSeries'>) {
   const planned = await planChange(tx, caller, await lockWithLessons(tx, caller, change.id), change);
-  for (const lesson of planned.replacing) await callOff(tx, lesson);
+  await releaseAll(tx, planned.replacing);
   await saveWeeks(tx, planned, change.expectedCost);
 
   const weekly = await readSeries(tx, caller, change.id);

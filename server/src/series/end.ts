@@ -2,7 +2,7 @@ import { counted, type Parsed } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
 import { describe } from '../lessons/announce';
 import { isFreeToCancel } from '../lessons/rules';
-import { callOff } from '../lessons/settle';
+import { releaseAll } from '../lessons/settle';
 import { say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
 import type { Caller } from '../platform/handlers';
@@ -15,8 +15,10 @@ export async function endSeries(tx: Transaction, caller: Caller, { id }: Parsed<
   const { weekly, lessons } = await lockWithLessons(tx, caller, id);
   raise(seriesRules.end({ weekly, viewer: caller }));
   await tx.db.update(series).set({ state: 'ended' }).where(eq(series.id, id));
-  const released = lessons.filter((lesson) => isFreeToCancel(lesson, tx.now));
-  for (const lesson of released) await callOff(tx, lesson);
+  const released = await releaseAll(
+    tx,
+    lessons.filter((lesson) => isFreeToCancel(lesson, tx.now)),
+  );
 
   const body = say`${caller.name} ended ${describe(weekly)}, which cancelled ${counted(released.length, 'lesson')} at no cost.`;
   await announceSeries(tx, weekly, 'cancelled', say`Weekly lesson ended`, body, caller.id);

@@ -66,10 +66,10 @@ const findStanding = prepared((db) =>
 /** The lessons of a series' present and coming weeks. */
 export const standingLessons = (ctx: Context, id: string) => findStanding(ctx, { id, now: ctx.now });
 
-export const readWithLessons = async (ctx: Context, viewer: Viewer, id: string) => ({
-  weekly: await readSeries(ctx, viewer, id),
-  lessons: await standingLessons(ctx, id),
-});
+export const readWithLessons = async (ctx: Context, viewer: Viewer, id: string) => {
+  const [weekly, lessons] = await Promise.all([readSeries(ctx, viewer, id), standingLessons(ctx, id)]);
+  return { weekly, lessons };
+};
 export type SeriesWithLessons = Awaited<ReturnType<typeof readWithLessons>>;
 
 /** A skipped week stays skipped, also when the lesson has since moved to another day of the week. */

@@ -36,10 +36,8 @@ const postFor = (tx: Transaction, lesson: Priced, type: Line['type'], sign: 1 | 
 
 export const placeHold = (tx: Transaction, lesson: Priced) => postFor(tx, lesson, 'hold', -1);
 
-export async function settleHold(tx: Transaction, lesson: Priced, outcome: 'released' | 'charged') {
-  await postFor(tx, lesson, 'release', 1);
-  if (outcome === 'charged') await postFor(tx, lesson, 'charge', -1);
-}
+export const settleHold = (tx: Transaction, lesson: Priced, outcome: 'released' | 'charged') =>
+  Promise.all([postFor(tx, lesson, 'release', 1), outcome === 'charged' && postFor(tx, lesson, 'charge', -1)]);
 
 export const refundCharge = (tx: Transaction, lesson: Priced, reason: string) =>
   postFor(tx, lesson, 'refund', 1, reason);
