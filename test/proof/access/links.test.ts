@@ -42,7 +42,9 @@ test.for(leavers)('mail that was waiting is not sent to the %s', async (caller) 
   agency.mailbox.mood = 'accepting';
   await agency.runJobs();
 
-  const aboutChild = agency.mailbox.received.slice(earlier).filter(({ text }) => text.includes(home.child.name));
+  const aboutChild = agency.mailbox.received
+    .slice(earlier)
+    .filter(({ text }) => text.includes(coming.id) || text.includes(home.child.name));
   expect(aboutChild.map(({ to }) => to)).toContain(home.child.email);
   expect(aboutChild.map(({ to }) => to)).not.toContain(home[role].email);
 });
