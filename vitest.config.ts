@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
 
 const MINUTE = 60_000;
@@ -15,7 +14,7 @@ export default defineConfig({
           ...patient,
           name: 'browser',
           include: ['test/browser/**/*.test.ts'],
-          globalSetup: ['test/browser/support/setup.ts'].filter(existsSync),
+          globalSetup: ['test/browser/support/setup.ts'],
         },
       },
       {

@@ -18,7 +18,7 @@ export const note = noteWords.extend({
 });
 export type Note = z.infer<typeof note>;
 
-export const lessonAction = z.enum([
+const lessonAction = z.enum([
   'cancel',
   'skip',
   'move',
@@ -113,7 +113,7 @@ export type Suggestion = z.infer<typeof suggestion>;
  * Beside `upcoming` and `past`: `unfinished` is what a tutor has still to mark or write up, `holding` what the user's
  * credits are held for, `proposed` has a new time waiting for an answer, and `noted` a published note.
  */
-export const bookingLists = ['upcoming', 'past', 'unfinished', 'holding', 'proposed', 'noted'] as const;
+const bookingLists = ['upcoming', 'past', 'unfinished', 'holding', 'proposed', 'noted'] as const;
 export type BookingList = (typeof bookingLists)[number];
 
 const cancellation = byId.extend({ expectedCharge: credits.default(0) });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { anyRole, byId, family, listOf, nothing, paged, type Route } from './route';
 import { filledText, id, timezone, wholeNumber } from './values';
 
-export const ledgerLine = z.object({
+const ledgerLine = z.object({
   id: z.string(),
   type: z.enum(['purchase', 'bonus', 'charge', 'refund', 'adjustment']),
   amount: z.int(),
@@ -24,7 +24,7 @@ export const ledgerLine = z.object({
 export type LedgerLine = z.infer<typeof ledgerLine>;
 
 const shares = z.array(z.object({ name: z.string(), credits: z.int() }));
-export const monthSpend = z.object({ month: z.string(), credits: z.int(), byChild: shares, bySubject: shares });
+const monthSpend = z.object({ month: z.string(), credits: z.int(), byChild: shares, bySubject: shares });
 export type MonthSpend = z.infer<typeof monthSpend>;
 
 const offer = z.object({
@@ -35,7 +35,7 @@ const offer = z.object({
   bonusCredits: z.int(),
 });
 
-export const creditPackage = offer.extend({
+const creditPackage = offer.extend({
   name: z.string(),
   activeFrom: z.string(),
   activeTo: z.string().nullable(),

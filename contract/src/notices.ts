@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { anyRole, listOf, noContent, paged, type Route } from './route';
 
 /** What a notice opens. */
-export const noticeTarget = z.discriminatedUnion('kind', [
+const noticeTarget = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['lesson', 'purchase', 'thread']), id: z.string() }),
   z.object({ kind: z.literal('slot'), id: z.string(), start: z.string(), durationMin: z.int() }),
   z.object({ kind: z.enum(['home', 'schedule', 'balance', 'family']) }),

@@ -4,7 +4,7 @@ import { anyRole, byId, family, listOf, noContent, nothing, paged, type Route } 
 import { tutor } from './tutors';
 import { date, durationMin, fromQuery, id, level, minuteOfDay, subject, timezone, weekday } from './values';
 
-export const tutorCard = tutor
+const tutorCard = tutor
   .pick({ id: true, name: true, subjects: true, levels: true, ratePerHour: true })
   .extend({ nextFreeSlot: z.string().nullable() });
 export type TutorCard = z.infer<typeof tutorCard>;

@@ -7,7 +7,7 @@ import { seedAgency } from '../seed/agency';
 import { seedPeople } from '../seed/people';
 import { startDevServer } from './devServer';
 
-export const apiPort = Number(process.env.PORT || 3000);
+const apiPort = Number(process.env.PORT || 3000);
 
 /** On a port of its own, so that nobody who is waiting for the API sees a half-seeded agency. */
 async function seedIfEmpty() {

@@ -1,7 +1,7 @@
 import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
 
 /** Leaves the message out: Drizzle's holds the query's parameters, and an SMTP server's holds addresses. */
-export function describeError(error: unknown): object {
+function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { code, constraint, responseCode } = error as Error & Record<string, unknown>;
   const afterMessage = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length) ?? '';

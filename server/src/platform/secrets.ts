@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { Context, Services } from './context';
 
 /** Leaves out 0 O, 1 I L, 2 Z, 5 S and 8 B, which people mistake for each other. */
-export const UNMISTAKABLE = 'ACDEFGHJKMNPQRTUVWXY34679';
+const UNMISTAKABLE = 'ACDEFGHJKMNPQRTUVWXY34679';
 
 export const randomCode = (length: number, alphabet = UNMISTAKABLE) =>
   Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');

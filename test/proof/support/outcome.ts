@@ -1,7 +1,7 @@
 import { ApiRefusal } from '../../../dev/client';
 import { Refusal } from '../../../server/src/platform/refusal';
 
-export const isRefusal = (error) => (error instanceof ApiRefusal || error instanceof Refusal) && error.status < 500;
+const isRefusal = (error) => (error instanceof ApiRefusal || error instanceof Refusal) && error.status < 500;
 
 /** `ok` with the reply, or the code of a refusal. A 5xx or a lost connection throws. */
 export const outcomeOf = (call: Promise<unknown>) =>
