@@ -1,6 +1,6 @@
 import { limits, routeNames, routes, values, type Route, type RouteName } from '@chalkhour/contract';
 import cors from 'cors';
-import express, { type Request } from 'express';
+import express, { type Request, type RequestHandler } from 'express';
 import { contextOf, type Context, type Services } from './context';
 import type { Caller, Handlers, Visitor } from './handlers';
 import { bounded } from './http';
@@ -31,32 +31,38 @@ function keyedRequest(ctx: Context, request: Request, name: RouteName, input: un
   return { key, fingerprint: digest(ctx, JSON.stringify([name, input])) };
 }
 
+const firstStep = (path: string) => path.split('/', 2)[1]?.toLowerCase();
+
 /** Serves every route of the contract: who is asking, then what they sent, then the handler. */
-export function apiRouter(services: Services, handlers: Handlers, authenticate: Authenticate) {
-  // Any origin may call, since the token travels in a header that no browser adds by itself.
-  const router = express.Router().use(cors({ maxAge: 7200, exposedHeaders: 'Retry-After' }));
+export function apiRouter(services: Services, handlers: Handlers, authenticate: Authenticate): RequestHandler[] {
   const readBody = bounded(limits.bodyBytes, express.json({ limit: limits.bodyBytes }));
+  // Express tries a router's routes one by one, so each has only those whose paths begin alike.
+  const routers = new Map(routeNames.map((name) => [firstStep(routes[name].path), express.Router()]));
 
   for (const name of routeNames) {
     const route: Route = routes[name];
     const handle = handlers[name] as (ctx: Context, caller: Visitor, input: unknown) => Promise<unknown>;
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
 
-    router[method](
-      route.path,
-      method === 'get' ? [] : readBody,
-      async (request: Request, response: express.Response) => {
-        const ctx = contextOf(services);
-        const user = await admit(ctx, request, route, authenticate);
-        const input = inputOf(request, route);
-        const caller = { ...user, address: request.ip ?? '', request: keyedRequest(ctx, request, name, input) };
-        const answer = await handle(ctx, caller, input);
-        response
-          .status(route.status ?? 200)
-          .set('Cache-Control', 'no-store')
-          .json(answer);
-      },
-    );
+    const serve: RequestHandler = async (request, response) => {
+      const ctx = contextOf(services);
+      const user = await admit(ctx, request, route, authenticate);
+      const input = inputOf(request, route);
+      const caller = { address: request.ip ?? '', request: keyedRequest(ctx, request, name, input), ...user };
+      const answer = await handle(ctx, caller, input);
+      response
+        .status(route.status ?? 200)
+        .set('Cache-Control', 'no-store')
+        .json(answer);
+    };
+    routers.get(firstStep(route.path))?.[method](route.path, method === 'get' ? [] : readBody, serve);
   }
-  return router;
+  return [
+    // Any origin may call, since the token travels in a header that no browser adds by itself.
+    cors({ maxAge: 7200, exposedHeaders: 'Retry-After' }),
+    (request, response, next) => {
+      const router = routers.get(firstStep(request.path));
+      return router ? router(request, response, next) : next();
+    },
+  ];
 }

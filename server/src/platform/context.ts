@@ -34,4 +34,5 @@ export interface Transaction extends Context {
   inTransaction: true;
 }
 
-export const contextOf = (services: Services): Context => ({ ...services, now: services.clock() });
+// On Node 20 a spread followed by a new key makes an object of a new shape each time, which slows all who read it.
+export const contextOf = (services: Services): Context => Object.assign({}, services, { now: services.clock() });

@@ -1,5 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 import type { Context, Services } from './context';
 
@@ -15,25 +16,31 @@ export const digest = ({ secret }: Pick<Services, 'secret'>, text: string) =>
 
 const secondsOf = (instant: Date) => Math.floor(instant.getTime() / 1000);
 
-/** A kind of signed token. The audience keeps one kind from passing for another. */
-export const tokenKind = <Claims extends object>(
-  audience: string,
-  claims: z.ZodType<Claims>,
-  lifeSeconds?: number,
-) => ({
-  sign: ({ secret, now }: Context, payload: Claims) =>
-    jwt.sign({ ...payload, ...(lifeSeconds && { exp: secondsOf(now) + lifeSeconds }) }, secret, {
-      audience,
-      noTimestamp: true,
-    }),
+const TOKENS_REMEMBERED = 10_000;
 
-  read({ secret, now }: Context, token: string) {
-    try {
-      return claims.parse(
-        jwt.verify(token, secret, { audience, algorithms: ['HS256'], clockTimestamp: secondsOf(now) }),
-      );
-    } catch {
-      return undefined;
-    }
-  },
-});
+/** A kind of signed token. The audience keeps one kind from passing for another. */
+export function tokenKind<Claims extends object>(audience: string, claims: z.ZodType<Claims>, lifeSeconds?: number) {
+  // One that never expires says the same each time that it is read with the same secret.
+  const verified = new LRUCache<string, { secret: Services['secret']; says: Claims }>({ max: TOKENS_REMEMBERED });
+  return {
+    sign: ({ secret, now }: Context, payload: Claims) =>
+      jwt.sign({ ...payload, ...(lifeSeconds && { exp: secondsOf(now) + lifeSeconds }) }, secret, {
+        audience,
+        noTimestamp: true,
+      }),
+
+    read({ secret, now }: Context, token: string) {
+      const known = verified.get(token);
+      if (known?.secret === secret) return known.says;
+      try {
+        const says = claims.parse(
+          jwt.verify(token, secret, { audience, algorithms: ['HS256'], clockTimestamp: secondsOf(now) }),
+        );
+        if (!lifeSeconds) verified.set(token, { secret, says });
+        return says;
+      } catch {
+        return undefined;
+      }
+    },
+  };
+}
