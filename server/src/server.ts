@@ -13,6 +13,7 @@ import type { CardProcessor, Clock, PushSender } from './platform/ports';
 import type { Sweep } from './platform/queue';
 import { startWorker } from './platform/worker';
 import { createSite, type SiteOptions } from './site';
+import { keepDirectoryCurrent } from './slots/directory';
 
 export interface ServerOptions extends SiteOptions {
   databaseUrl: string;
@@ -59,13 +60,14 @@ export async function startServer(options: ServerOptions) {
   };
   http.on('request', createSite(services, options));
   const worker = await startWorker(services, deliveries, options.sweeps);
+  const directory = keepDirectoryCurrent(services);
 
   /** Finishes the requests and jobs in hand, and takes no more. */
   async function stop() {
     stopping.abort();
     const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
     const closeAll = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-    await Promise.all([once(http.close(), 'close'), worker.stop()]);
+    await Promise.all([once(http.close(), 'close'), worker.stop(), directory]);
     clearInterval(closeIdle);
     clearTimeout(closeAll);
     await pool.end();

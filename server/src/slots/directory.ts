@@ -1,6 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { TutorCard } from '@chalkhour/contract';
 import type { Pool } from 'pg';
-import type { Context } from '../platform/context';
+import { contextOf, type Context, type Services } from '../platform/context';
 import { only, statement } from '../platform/database';
 import { daysAfter } from '../platform/time';
 import { readCalendars } from './calendar';
@@ -66,11 +67,11 @@ class Directory {
     this.listings.delete(id);
   }
 
-  async read(ctx: Context) {
+  async read(services: Services) {
     // A refresh under way may have begun before this caller's last write, so callers share the one after it.
     this.queued ??= this.running.then(() => {
       this.queued = undefined;
-      const refreshing = this.refresh(ctx);
+      const refreshing = this.refresh(contextOf(services));
       this.running = refreshing.catch(() => undefined);
       return refreshing;
     });
@@ -104,8 +105,19 @@ class Directory {
 const directories = new WeakMap<Pool, Directory>();
 
 /** Not for use inside a transaction, whose uncommitted changes would be cached. */
-export function readDirectory(ctx: Context & { inTransaction?: never }) {
-  let directory = directories.get(ctx.pool);
-  if (!directory) directories.set(ctx.pool, (directory = new Directory()));
-  return directory.read(ctx);
+export function readDirectory(services: Services & { inTransaction?: never }) {
+  let directory = directories.get(services.pool);
+  if (!directory) directories.set(services.pool, (directory = new Directory()));
+  return directory.read(services);
+}
+
+const CATCH_UP_MS = 1000;
+
+/** Until the server stops. Otherwise the first search after a start, or after the daily job, would wait for every tutor. */
+export async function keepDirectoryCurrent(services: Services) {
+  while (!services.stopping.aborted) {
+    // The next search meets the same failure, and reports it.
+    await readDirectory(services).catch(() => undefined);
+    await sleep(CATCH_UP_MS, undefined, { signal: services.stopping }).catch(() => undefined);
+  }
 }
