@@ -1,12 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import express from 'express';
-import ical, { ICalEventStatus } from 'ical-generator';
 import { concerns, seeingAs } from '../accounts/household';
 import { viewerColumns } from '../accounts/sessions';
-import { describe } from '../lessons/announce';
-import { selectLessons, type LessonRecord } from '../lessons/records';
-import { spell } from '../notices/phrases';
+import { prepareLessons } from '../lessons/records';
 import { contextOf, type Context, type Services, type Transaction } from '../platform/context';
 import { instantParam, only, param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
@@ -14,9 +11,9 @@ import { lockPeople } from '../platform/locks';
 import { found } from '../platform/refusal';
 import { daysAfter } from '../platform/time';
 import { bookings, users } from '../schema';
+import { asICalendar } from './iCalendar';
 
 const PAST_DAYS = 60;
-const REFRESH_SECONDS = 3600;
 
 const feedUrl = ({ publicUrl }: Context, token: string) => `${publicUrl}/calendar/${token}.ics`;
 
@@ -51,39 +48,17 @@ const findSubscriber = prepared((db) =>
     .from(users)
     .where(eq(users.feedToken, param('token'))),
 );
-const findFeedLessons = prepared((db) =>
-  selectLessons(db)
-    .where(and(concerns(bookings, param('userId')), gt(bookings.start, instantParam('since'))))
-    .orderBy(bookings.start),
+const findFeedLessons = prepareLessons(
+  and(concerns(bookings, param('userId')), gt(bookings.start, instantParam('since'))),
 );
-
-/** RFC 5545 forbids them, and a strict calendar drops the whole feed for one. */
-const withoutControls = (text: string) => text.replace(/[^\P{Cc}\t\r\n]/gu, '');
-
-const toEvent = ({ publicUrl }: Context, viewer: Viewer, lesson: LessonRecord) => ({
-  id: lesson.id,
-  sequence: lesson.revision,
-  stamp: lesson.revisedAt,
-  lastModified: lesson.revisedAt,
-  start: lesson.start,
-  end: lesson.end,
-  summary: withoutControls(spell(describe(lesson), 'UTC', viewer.id)),
-  location: withoutControls(lesson.location),
-  url: `${publicUrl}/app/lesson/${lesson.id}`,
-  status: lesson.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-});
 
 export const calendarRouter = (services: Services) =>
   express.Router().get(/^\/(?<token>[0-9a-f]+)\.ics$/, async (request, response) => {
     const ctx = contextOf(services);
     const viewer = found((await findSubscriber(ctx, { token: request.params.token }))[0], 'calendar');
     const lessons = await findFeedLessons(ctx, { userId: seeingAs(viewer), since: daysAfter(ctx.now, -PAST_DAYS) });
-    const calendar = ical({
-      name: 'Chalkhour lessons',
-      prodId: '//Chalkhour//Lessons//EN',
-      ttl: REFRESH_SECONDS,
-      events: lessons.map((lesson) => toEvent(ctx, viewer, lesson)),
-    });
-    // RFC 5545 ends every line with CRLF, the last too.
-    response.type('text/calendar').set('Cache-Control', 'no-store').send(`${calendar.toString()}\r\n`);
+    response
+      .type('text/calendar')
+      .set('Cache-Control', 'no-store')
+      .send(asICalendar(ctx, viewer, lessons));
   });

@@ -3,7 +3,7 @@ import express from 'express';
 import { z } from 'zod';
 import { resumeSession } from '../accounts/sessions';
 import { contextOf, type Context, type Services } from '../platform/context';
-import { sendCsv } from '../platform/csv';
+import { asCsv, asDownload } from '../platform/csv';
 import type { Caller } from '../platform/handlers';
 import { letterAsHtml } from '../platform/letter';
 import { tokenKind } from '../platform/secrets';
@@ -36,10 +36,7 @@ export const downloadRouter = (services: Services) =>
         );
     }
     const user = { ...(await resumeSession(ctx, claims.sessionId)), address: request.ip ?? '' };
-    if (claims.month)
-      return sendCsv(response, `chalkhour-statement-${claims.month}.csv`, await statementRows(ctx, user, claims.month));
-    return pipeline(
-      ownDataAsJson(ctx, user),
-      response.attachment('chalkhour-data.json').set('Cache-Control', 'no-store'),
-    );
+    if (!claims.month) return pipeline(ownDataAsJson(ctx, user), asDownload(response, 'chalkhour-data.json'));
+    const statement = asCsv(await statementRows(ctx, user, claims.month));
+    asDownload(response, `chalkhour-statement-${claims.month}.csv`).send(statement);
   });

@@ -19,8 +19,8 @@ import { showOwnProfile } from '../tutors/profile';
 import { listLedger } from '../wallet/history';
 
 async function* allMessages(ctx: Context, user: Caller) {
-  for await (const thread of allPages((cursor) => listThreads(ctx, user, { cursor }))) {
-    yield* allPages((cursor) => messagesIn(ctx, thread.id, cursor));
+  for await (const threads of allPages((cursor) => listThreads(ctx, user, { cursor }))) {
+    for (const { id } of threads) yield* allPages((cursor) => messagesIn(ctx, id, cursor));
   }
 }
 
@@ -33,26 +33,27 @@ export async function* ownDataAsJson(ctx: Context, user: Caller) {
   const weekly = await selectSeries(ctx.db)
     .where(concerns(series, seeingAs(user)))
     .orderBy(series.createdAt, series.id);
-  const lists: Record<string, AsyncIterable<unknown> | unknown[]> = {
-    children: (await listChildren(ctx, user)).items,
+  const lists: Record<string, AsyncIterable<unknown[]> | unknown[][]> = {
+    children: [(await listChildren(ctx, user)).items],
     upcomingLessons: allPages((cursor) => listLessons(ctx, user, { when: 'upcoming', cursor })),
     pastLessons: allPages((cursor) => listLessons(ctx, user, { when: 'past', cursor })),
-    series: weekly.map((each) => showSeries(ctx, user, each)),
+    series: [weekly.map((each) => showSeries(ctx, user, each))],
     ledger: allPages((cursor) => listLedger(ctx, user, { cursor })),
     purchases: allPages((cursor) => listPurchases(ctx, user, { cursor })),
     notices: allPages((cursor) => listNotices(ctx, user, { cursor })),
     threads: allPages((cursor) => listThreads(ctx, user, { cursor })),
     messages: allMessages(ctx, user),
-    waitingLists: (await listWaits(ctx, user)).items,
-    reports: await ctx.db.select().from(reports).where(eq(reports.reporterId, user.id)),
+    waitingLists: [(await listWaits(ctx, user)).items],
+    reports: [await ctx.db.select().from(reports).where(eq(reports.reporterId, user.id))],
   };
 
   yield JSON.stringify({ exportedAt: ctx.now, account: await showUser(ctx, user), ...details }).slice(0, -1);
-  for (const [name, items] of Object.entries(lists)) {
+  for (const [name, pages] of Object.entries(lists)) {
     yield `,\n"${name}":[`;
     let separator = '\n';
-    for await (const item of items) {
-      yield separator + JSON.stringify(item);
+    for await (const items of pages) {
+      if (items.length === 0) continue;
+      yield separator + items.map((item) => JSON.stringify(item)).join(',\n');
       separator = ',\n';
     }
     yield ']';

@@ -1,14 +1,28 @@
 import { formatMoney } from '@chalkhour/contract';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { say, spell } from '../notices/phrases';
 import type { Context } from '../platform/context';
 import type { Cell } from '../platform/csv';
-import { only } from '../platform/database';
+import { instantParam, only, param, prepared, subquery } from '../platform/database';
 import type { Caller } from '../platform/handlers';
-import { allPages } from '../platform/paging';
 import { wallClock } from '../platform/zones';
-import { ledger } from '../schema';
-import { entryNames, listLedger, shownInHistory } from '../wallet/history';
+import { ledger, wallets } from '../schema';
+import { entryNames, inHistory, selectHistory } from '../wallet/history';
+
+const sinceOpening = sql`${ledger.createdAt} >= ${instantParam('from')}`;
+
+const findLines = prepared((db) =>
+  selectHistory(db, sql`${sinceOpening} and ${ledger.createdAt} < ${instantParam('until')}`),
+);
+
+// Worked back from today's balance, so that the years before the month cost nothing.
+const findOpening = prepared((db) => {
+  const since = subquery(sql`select coalesce(sum(amount), 0) from ledger where ${inHistory} and ${sinceOpening}`);
+  return db
+    .select({ opening: sql<number>`(available + held - ${since})::int` })
+    .from(wallets)
+    .where(eq(wallets.accountId, param('accountId')));
+});
 
 /** A month of the user's own ledger. Its balances include credits on hold, which are not yet spent. */
 export async function statementRows(
@@ -17,18 +31,9 @@ export async function statementRows(
   month: string,
 ): Promise<Cell[][]> {
   const clock = wallClock(owner.timezone);
-  const { from, until } = clock.month(month);
-  const lines = [];
-  for await (const line of allPages((cursor) => listLedger(ctx, owner, { cursor, until }))) {
-    if (line.createdAt < from) break;
-    lines.unshift(line);
-  }
-  const { opening } = only(
-    await ctx.db
-      .select({ opening: sql<number>`coalesce(sum(amount), 0)::int` })
-      .from(ledger)
-      .where(and(eq(ledger.accountId, owner.id), shownInHistory, lt(ledger.createdAt, from))),
-  );
+  const period = { accountId: owner.id, ...clock.month(month) };
+  const [rows, { opening }] = await Promise.all([findLines(ctx, period), findOpening(ctx, period).then(only)]);
+  const lines = rows.map(({ line }) => line).reverse();
 
   let balance = opening;
   return [

@@ -9,10 +9,16 @@ type Named = Pick<LessonRecord, 'subject' | 'studentId' | 'studentName' | 'tutor
 export const describe = ({ subject, studentId, studentName, tutorId, tutorName }: Named) =>
   say`${subject}${addressing(studentId, '', ` for ${studentName}`)}${addressing(tutorId, '', ` with ${tutorName}`)}`;
 
-/** Tells the tutor, the student and the parents, unless `news` says otherwise. The notice opens the lesson. */
-export const announce = (
-  tx: Transaction,
+/** For the tutor, the student and the parents, unless `news` says otherwise. The notice opens the lesson. */
+export const newsOf = (
   { id, studentId, tutorId }: Pick<LessonRecord, 'id' | 'studentId' | 'tutorId'>,
   news: Pick<Announcement, 'kind' | 'title' | 'body'> & Partial<Announcement>,
-) =>
-  notify(tx, { about: studentId, to: [studentId, tutorId], andParents: true, target: { kind: 'lesson', id }, ...news });
+): Announcement => ({
+  about: studentId,
+  to: [studentId, tutorId],
+  andParents: true,
+  target: { kind: 'lesson', id },
+  ...news,
+});
+
+export const announce = (tx: Transaction, ...about: Parameters<typeof newsOf>) => notify(tx, newsOf(...about));

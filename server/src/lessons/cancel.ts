@@ -1,9 +1,10 @@
 import { counted, type Parsed } from '@chalkhour/contract';
+import { notify } from '../notices/notify';
 import type { Transaction } from '../platform/context';
 import type { Caller } from '../platform/handlers';
 import { conflict } from '../platform/refusal';
 import { cancelCharge, lockLessonFor } from './rules';
-import { announceCancelled, callOff, recordSkip } from './settle';
+import { callOff, cancellationNews, recordSkip } from './settle';
 import { showLesson } from './show';
 
 export const cancelLesson =
@@ -16,11 +17,7 @@ export const cancelLesson =
     }
     const cancelled = await callOff(tx, lesson, charge > 0 ? 'charged' : 'released');
     await recordSkip(tx, cancelled);
-    await announceCancelled(
-      tx,
-      cancelled,
-      `${caller.role === 'tutor' ? 'The tutor' : caller.name} cancelled it.`,
-      caller.id,
-    );
+    const why = `${caller.role === 'tutor' ? 'The tutor' : caller.name} cancelled it.`;
+    await notify(tx, cancellationNews(cancelled, why, caller.id));
     return showLesson(tx, caller, cancelled);
   };

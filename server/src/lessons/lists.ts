@@ -3,11 +3,11 @@ import { sql, type SQL } from 'drizzle-orm';
 import { seeingAs, selfAndChildren } from '../accounts/household';
 import { ownFamily } from '../families/family';
 import type { Context } from '../platform/context';
-import { instantParam, param, prepared } from '../platform/database';
+import { instantParam, param } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { NIL_ID, PAGE_PROBE, readCursor, timeAndId, toPage } from '../platform/paging';
-import { bookings } from '../schema';
-import { selectLessons } from './records';
+import { daysAfter, minutesAfter } from '../platform/time';
+import { prepareLessons } from './records';
 import { showLesson } from './show';
 import { UNMARKED_DAYS } from './unmarked';
 
@@ -15,66 +15,75 @@ const now = instantParam('now');
 const userId = sql`${param('userId')}::uuid`;
 const studentId = sql`${param('studentId')}::uuid`;
 
-const ago = (amount: number, unit: 'minutes' | 'days') => sql`${now} - interval '${sql.raw(`${amount} ${unit}`)}'`;
 const isUpcoming = sql`ends_at > ${now} and status in ('booked', 'cancelled')`;
 const hasNote = (which: SQL) => sql`(select count(*) > 0 from notes where booking_id = listed.id and ${which})`;
 const isPublished = hasNote(sql`published_at is not null`);
-const isRecent = sql`starts_at > ${ago(UNMARKED_DAYS.released + 1, 'days')}`;
 
-// Each bounds `starts_at` where it can, so that the index is entered at the right place.
-const lists: Record<BookingList, { which: SQL; latestFirst?: true }> = {
-  upcoming: { which: sql`starts_at > ${ago(terms.longestLessonMin, 'minutes')} and ${isUpcoming}` },
+const RECENT_DAYS = UNMARKED_DAYS.released + 1;
+const upToNow = (present: Date) => new Date(present.getTime() + 1);
+
+interface List {
+  which: SQL;
+  /** Where the list begins. As a condition beside the cursor's, it would have the index read from the first lesson ever. */
+  opensAt?(now: Date): Date;
+  latestFirst?: true;
+}
+
+const lists: Record<BookingList, List> = {
+  upcoming: { which: isUpcoming, opensAt: (present) => minutesAfter(present, -terms.longestLessonMin) },
   holding: { which: sql`status = 'booked' and payer_id = ${userId}` },
-  proposed: { which: sql`${isRecent} and proposed_start > ${now}` },
-  past: { which: sql`starts_at <= ${now} and not (${isUpcoming})`, latestFirst: true },
-  noted: { which: sql`status in ('held', 'no_show') and ${isPublished}`, latestFirst: true },
+  proposed: { which: sql`proposed_start > ${now}`, opensAt: (present) => daysAfter(present, -RECENT_DAYS) },
+  past: { which: sql`not (${isUpcoming})`, opensAt: upToNow, latestFirst: true },
+  noted: { which: sql`status in ('held', 'no_show') and ${isPublished}`, opensAt: upToNow, latestFirst: true },
   unfinished: {
-    which: sql`${isRecent} and starts_at <= ${now} and (status = 'booked' or (
+    which: sql`starts_at > ${now} - interval '${sql.raw(`${RECENT_DAYS} days`)}' and (status = 'booked' or (
       not ${isPublished} and (status = 'held' or ${hasNote(sql`draft is not null`)})
       and (select deleted_at is null from users where users.id = student_id)))`,
+    opensAt: upToNow,
     latestFirst: true,
   },
 };
 
-const scopes = {
-  tutor: { owners: sql`array[${userId}]`, owned: sql`tutor_id = owner.id` },
-  pupil: { owners: sql`array[${studentId}]`, owned: sql`student_id = owner.id and tutor_id = ${userId}` },
-  family: {
-    owners: selfAndChildren(userId),
-    owned: sql`student_id = owner.id and coalesce(owner.id = ${studentId}, true)`,
-  },
-};
+type Scope = 'tutor' | 'pupil' | 'family';
 
-/** Takes a page from each child's index and merges those, so that years of history cost nothing. */
-function prepareList(list: BookingList, scope: keyof typeof scopes) {
-  const { which, latestFirst } = lists[list];
-  const { owners, owned } = scopes[scope];
+function prepareList({ which, latestFirst }: List, scope: Scope) {
   const [direction, beyond] = latestFirst ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
-  const firstPage = sql`order by listed.starts_at ${direction}, listed.id ${direction} limit ${sql.raw(`${PAGE_PROBE}`)}`;
-  return prepared((db) =>
-    selectLessons(db)
-      .where(
-        sql`${bookings.id} = any (array(
-          select listed.id from unnest(${owners}) owner (id), lateral (
-            select id, starts_at from bookings listed
-            where ${owned} and ${which} and (starts_at, id) ${beyond} (${instantParam('start')}, ${param('id')}) ${firstPage}
-          ) listed ${firstPage}))`,
-      )
-      .orderBy(sql`${bookings.start} ${direction}, ${bookings.id} ${direction}`),
-  );
+  // A limit that the planner cannot see makes it follow the index, rather than fetch every match and sort.
+  const firstPage = sql`order by starts_at ${direction}, listed.id ${direction} limit (select ${sql.raw(`${PAGE_PROBE}`)})`;
+  const pageOf = (whose: SQL) => sql`(
+    select * from bookings listed
+    where ${whose} and ${which} and (starts_at, id) ${beyond} (${instantParam('start')}, ${param('id')}) ${firstPage})`;
+
+  const pages: Record<Scope, SQL> = {
+    tutor: pageOf(sql`tutor_id = ${userId}`),
+    // `coalesce` keeps the tutor's much longer index out of it.
+    pupil: pageOf(sql`student_id = ${studentId} and coalesce(tutor_id = ${userId}, false)`),
+    // A page from each child's index, merged.
+    family: sql`(select listed.* from unnest(${selfAndChildren(userId)}) child,
+      lateral ${pageOf(sql`student_id = child and coalesce(child = ${studentId}, true)`)} listed ${firstPage})`,
+  };
+  return prepareLessons(undefined, pages[scope]);
 }
 
 const preparedLists: Record<string, ReturnType<typeof prepareList>> = {};
 
+function positionIn({ opensAt, latestFirst }: List, present: Date, cursor?: string) {
+  const opening = opensAt?.(present).toISOString();
+  const reached = readCursor(cursor, timeAndId);
+  if (reached && (!opening || (latestFirst ? reached[0] < opening : reached[0] >= opening))) return reached;
+  return [opening ?? '-infinity', NIL_ID];
+}
+
 export async function listLessons(ctx: Context, viewer: Viewer, { when, studentId, cursor }: Parsed<'listBookings'>) {
+  const list = lists[when];
   const scope = viewer.role !== 'tutor' ? 'family' : studentId ? 'pupil' : 'tutor';
-  const find = (preparedLists[`${when} ${scope}`] ??= prepareList(when, scope));
-  const [start, id] = readCursor(cursor, timeAndId) ?? [lists[when].latestFirst ? 'infinity' : '-infinity', NIL_ID];
+  const find = (preparedLists[`${when} ${scope}`] ??= prepareList(list, scope));
+  const [start, id] = positionIn(list, ctx.now, cursor);
 
   const lessons = await find(ctx, { userId: seeingAs(viewer), studentId: studentId ?? null, now: ctx.now, start, id });
   if (scope === 'family' && studentId && lessons.length === 0) await ownFamily(ctx, viewer, studentId);
   return toPage(
-    lessons,
+    list.latestFirst ? lessons.reverse() : lessons,
     (lesson) => [lesson.start, lesson.id],
     (lesson) => showLesson(ctx, viewer, lesson),
   );

@@ -1,4 +1,5 @@
 import { counted, type Parsed } from '@chalkhour/contract';
+import { notify } from '../notices/notify';
 import { say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
 import type { Viewer } from '../platform/handlers';
@@ -6,7 +7,7 @@ import { conflict } from '../platform/refusal';
 import { announce, describe } from './announce';
 import { AGENCY, lockLesson, type LessonRecord } from './records';
 import { lockLessonFor } from './rules';
-import { announceCancelled, callOff, markAndCharge } from './settle';
+import { callOff, cancellationNews, markAndCharge } from './settle';
 import { showLesson } from './show';
 
 const announceMarked = (tx: Transaction, lesson: LessonRecord, except?: string) =>
@@ -28,7 +29,7 @@ export async function settleUnmarked(tx: Transaction, id: string, status: 'held'
   const lesson = await lockLesson(tx, AGENCY, id);
   if (lesson.status !== 'booked' || lesson.start > tx.now)
     throw conflict('settled', 'This lesson is not waiting to be marked.');
-  if (status === 'cancelled') await announceCancelled(tx, await callOff(tx, lesson), 'The agency cancelled it.');
+  if (status === 'cancelled') await notify(tx, cancellationNews(await callOff(tx, lesson), 'The agency cancelled it.'));
   else await announceMarked(tx, await markAndCharge(tx, lesson, status));
   return lesson;
 }

@@ -7,7 +7,7 @@ import { hoursAfter } from '../platform/time';
 import { lockLesson, type LessonRecord } from './records';
 
 export const freeUntil = (start: Date) => hoursAfter(start, -terms.freeCancelHours);
-export const isFreeToCancel = ({ start }: { start: Date }, now: Date) => now <= freeUntil(start);
+export const isFreeToCancel = ({ start }: { start: Date }, now: Date) => now.getTime() <= freeUntil(start).getTime();
 
 export interface Situation {
   lesson: LessonRecord;

@@ -3,7 +3,7 @@ import { say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
 import { statement } from '../platform/database';
 import { settleHold } from '../wallet/post';
-import { announce, describe } from './announce';
+import { describe, newsOf } from './announce';
 import { changeLesson, revised, type LessonRecord } from './records';
 
 // The two ways that a hold ends. Callers hold the locks of the lesson's people.
@@ -29,13 +29,13 @@ export async function recordSkip(tx: Transaction, { seriesId, seriesDate }: Less
   if (seriesId) await addSkippedDate(tx, seriesId, seriesDate);
 }
 
-export function announceCancelled(tx: Transaction, lesson: LessonRecord, why: string, except?: string) {
+export function cancellationNews(lesson: LessonRecord, why: string, except?: string) {
   const credits = counted(lesson.costCredits, 'credit');
   const money =
     lesson.payment === 'charged'
       ? `As a late cancellation it costs ${credits}.`
       : `The hold of ${credits} is released.`;
-  return announce(tx, lesson, {
+  return newsOf(lesson, {
     kind: 'cancelled',
     except,
     title: say`Lesson on ${lesson.start} cancelled`,

@@ -2,7 +2,7 @@ import type { Suggestion } from '@chalkhour/contract';
 import { sql } from 'drizzle-orm';
 import { selfAndChildren, whyNotBook } from '../accounts/household';
 import type { Context } from '../platform/context';
-import { param, prepared } from '../platform/database';
+import { param } from '../platform/database';
 import type { Unsent, Viewer } from '../platform/handlers';
 import { whole } from '../platform/paging';
 import { dateOf, daysAfter, instantOf, minuteOf, weekdayOf, type Day } from '../platform/time';
@@ -12,18 +12,16 @@ import { readCalendar, studentLessons } from '../slots/calendar';
 import { earliestStart, freeTime } from '../slots/freeTime';
 import { allFits, meets } from '../slots/spans';
 import { toWanted } from '../slots/windows';
-import { selectLessons, type LessonRecord } from './records';
+import { prepareLessons, type LessonRecord } from './records';
 
 const DAYS_SEARCHED = 21;
 // In minutes away from the usual time: the usual slot next week beats another day, which beats a long wait.
 const COST_OF_ANOTHER_WEEKDAY = 90;
 const COST_OF_A_DAYS_WAIT = 5;
 
-const findLastLessons = prepared((db) =>
-  selectLessons(db).where(sql`${bookings.id} = any (array(
-    select (select id from bookings where student_id = student and status <> 'cancelled' order by starts_at desc limit 1)
-    from unnest(${selfAndChildren(param('userId'))}) student))`),
-);
+const findLastLessons = prepareLessons(sql`${bookings.id} = any (array(
+  select (select id from bookings where student_id = student and status <> 'cancelled' order by starts_at desc limit 1)
+  from unnest(${selfAndChildren(param('userId'))}) student))`);
 
 async function suggestAgain(ctx: Context, last: LessonRecord): Promise<Unsent<Suggestion>[]> {
   const { tutorId, tutorName, studentId, studentName, subject, level, location, durationMin } = last;

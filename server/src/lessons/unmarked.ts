@@ -1,11 +1,12 @@
 import { and, lte, ne } from 'drizzle-orm';
+import { notify } from '../notices/notify';
 import { say } from '../notices/phrases';
 import type { Sweep } from '../platform/queue';
 import { daysAfter } from '../platform/time';
 import { bookings } from '../schema';
 import { announce } from './announce';
 import { changeLesson } from './records';
-import { announceCancelled, callOff } from './settle';
+import { callOff, cancellationNews } from './settle';
 import { sweepLessons } from './sweepLessons';
 
 /** How long after its start an unmarked lesson reaches each stage. None of them charges it. */
@@ -18,7 +19,10 @@ export const chaseUnmarkedLessons: Sweep = {
   every: 'minute',
   async run(ctx) {
     await sweepLessons(ctx, unmarkedFor(UNMARKED_DAYS.released, ctx.now), async (tx, lesson) =>
-      announceCancelled(tx, await callOff(tx, lesson), `It was not marked within ${UNMARKED_DAYS.released} days.`),
+      notify(
+        tx,
+        cancellationNews(await callOff(tx, lesson), `It was not marked within ${UNMARKED_DAYS.released} days.`),
+      ),
     );
     await sweepLessons(
       ctx,

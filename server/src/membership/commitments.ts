@@ -1,18 +1,17 @@
-import { and, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
-import { peopleIn, selectLessons } from '../lessons/records';
-import { announceCancelled, releaseAll } from '../lessons/settle';
+import { and, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { peopleIn, prepareLessons } from '../lessons/records';
+import { cancellationNews, releaseAll } from '../lessons/settle';
+import { notify } from '../notices/notify';
 import type { Context, Transaction } from '../platform/context';
-import { instantParam, prepared } from '../platform/database';
+import { instantParam, prepared, statement } from '../platform/database';
 import { bookings, series } from '../schema';
 
 type Arrangement = typeof bookings | typeof series;
 
 /** Prepares a reader of the future lessons and the series that a condition on their people picks. */
 export function commitmentsWhere(whose: (table: Arrangement) => SQL | undefined) {
-  const findLessons = prepared((db) =>
-    selectLessons(db)
-      .where(and(whose(bookings), sql`${bookings.status} = 'booked'`, gt(bookings.start, instantParam('now'))))
-      .orderBy(bookings.start),
+  const findLessons = prepareLessons(
+    and(whose(bookings), sql`${bookings.status} = 'booked'`, gt(bookings.start, instantParam('now'))),
   );
   const findSeries = prepared((db) =>
     db
@@ -39,9 +38,13 @@ export const costOfLeaving = (commitments: Commitments) => ({
   series: commitments.series.filter(({ state }) => state === 'active').length,
 });
 
+const endSeries = statement(`update series set state = 'ended' where id = $1`);
+
 /** Ends the series, cancels the lessons with release and tells those in them why. */
 export async function unwind(tx: Transaction, commitments: Commitments, why: string, except?: string) {
-  const seriesIds = commitments.series.map(({ id }) => id);
-  if (seriesIds.length > 0) await tx.db.update(series).set({ state: 'ended' }).where(inArray(series.id, seriesIds));
-  for (const lesson of await releaseAll(tx, commitments.lessons)) await announceCancelled(tx, lesson, why, except);
+  const [released] = await Promise.all([
+    releaseAll(tx, commitments.lessons),
+    ...commitments.series.map(({ id }) => endSeries(tx, id)),
+  ]);
+  await notify(tx, ...released.map((lesson) => cancellationNews(lesson, why, except)));
 }

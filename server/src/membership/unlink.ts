@@ -20,8 +20,10 @@ const findPaidFor = commitmentsWhere((table) =>
 );
 
 async function readLink(ctx: Context, parentId: string, studentId: string) {
-  const family = await ownFamily(ctx, { id: parentId }, studentId);
-  const { lessons, series } = await findPaidFor(ctx, { studentId, parentId });
+  const [family, { lessons, series }] = await Promise.all([
+    ownFamily(ctx, { id: parentId }, studentId),
+    findPaidFor(ctx, { studentId, parentId }),
+  ]);
   const undone = { series, lessons: lessons.filter((lesson) => isFreeToCancel(lesson, ctx.now)) };
   return { family, undone, goingAhead: lessons.length - undone.lessons.length };
 }

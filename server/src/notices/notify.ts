@@ -35,15 +35,19 @@ const insertNotices = statement<{ noticeId: string; userId: string; wantsEmail: 
     array(select push_token from sessions where (select $10::boolean) and user_id = reader.id and push_token is not null) as tokens
   from notice join reader on reader.id = notice.user_id`);
 
-/** Puts a notice in each inbox, and queues its push and email in the same transaction. */
-export async function notify(
-  tx: Transaction,
-  { to, andParents = false, except, about, kind, title, body, target }: Announcement,
-) {
-  const words = [title, body, target].map((part) => JSON.stringify(part));
-  const readers = await insertNotices(tx, to, andParents, except, about, kind, ...words, tx.now, tx.push !== undefined);
-  for (const { wantsEmail, tokens, ...notice } of readers) {
-    if (wantsEmail && changesPlans.includes(kind)) await enqueue(tx, mailNotice, notice);
-    for (const token of tokens) await enqueue(tx, pushNotice, { ...notice, token });
+/** Puts each notice in its readers' inboxes, and queues its push and email in the same transaction. */
+export async function notify(tx: Transaction, ...announcements: Announcement[]) {
+  const told = announcements.map(async ({ to, andParents = false, except, about, kind, title, body, target }) => {
+    const words = [title, body, target].map((part) => JSON.stringify(part));
+    const pushes = tx.push !== undefined;
+    return { kind, readers: await insertNotices(tx, to, andParents, except, about, kind, ...words, tx.now, pushes) };
+  });
+  const queued: Promise<void>[] = [];
+  for (const { kind, readers } of await Promise.all(told)) {
+    for (const { wantsEmail, tokens, ...notice } of readers) {
+      if (wantsEmail && changesPlans.includes(kind)) queued.push(enqueue(tx, mailNotice, notice));
+      for (const token of tokens) queued.push(enqueue(tx, pushNotice, { ...notice, token }));
+    }
   }
+  await Promise.all(queued);
 }

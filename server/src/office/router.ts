@@ -1,8 +1,8 @@
 import { values } from '@chalkhour/contract';
 import cookieParser from 'cookie-parser';
-import express, { type Request, type Response } from 'express';
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import { contextOf, type Context, type Services } from '../platform/context';
-import { sendCsv } from '../platform/csv';
+import { streamCsv } from '../platform/csv';
 import { asRefusal } from '../platform/http';
 import { notFound } from '../platform/refusal';
 import { readCookie } from './access/cookie';
@@ -28,7 +28,7 @@ const pageAbove = (url: string) => url.replace(/^([^?]*)\/[^/?]+\/?/, '$1');
 
 async function show({ ctx, session, request, response }: Visit, page: Page, refused?: View['refused']) {
   const shown = await page.show(ctx, session, { ...request.query, ...request.params });
-  if ('rows' in shown) return sendCsv(response, shown.filename, shown.rows);
+  if ('batches' in shown) return streamCsv(response, shown.filename, shown.batches);
   const view = {
     path: refused ? pageAbove(request.path) : request.path.replace(/\/$/, ''),
     query: queryOf(request),
@@ -67,9 +67,8 @@ const serve = (services: Services, route: OfficeRoute) => async (request: Reques
 };
 
 /** Serves every page and form of the table, to an administrator who has signed in and to nobody else. */
-export function officeRouter(services: Services) {
+export function officeRouter(services: Services): RequestHandler {
   const router = express.Router();
-  router.use((request, _response, next) => (request.path.startsWith(OFFICE) ? next() : next('router')));
   router.use(assetRouter());
   router.use(OFFICE, cookieParser(), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
@@ -86,5 +85,6 @@ export function officeRouter(services: Services) {
   for (const route of officeRoutes) if (!isAction(route)) router.get(route.path, serve(services, route));
 
   router.use(OFFICE, (_request, _response, next) => next(notFound('page')));
-  return router.use(showFailure(services));
+  router.use(showFailure(services));
+  return (request, response, next) => (request.path.startsWith(OFFICE) ? router(request, response, next) : next());
 }

@@ -19,7 +19,7 @@ export interface Shown {
 
 export interface Download {
   filename: string;
-  rows: AsyncIterable<Cell[]>;
+  batches: AsyncIterable<Cell[][]>;
 }
 
 type Handler<Input, Answer, Within = Context> = (ctx: Within, desk: Desk, input: Input) => Promise<Answer>;

@@ -20,7 +20,8 @@ export function openPool(url: string, log: Logger, max = 10, queryTimeoutMs?: nu
     keepAliveInitialDelayMillis: 30_000,
     // A server that vanishes mid-transaction must not keep its locks.
     idle_in_transaction_session_timeout: 60_000,
-    options: '-c jit=off -c timezone=UTC',
+    // The default page cost is a spinning disk's, and has a list sorted whole where an index would give its first page.
+    options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
   });
   // Unheard, a lost connection's error would end the process: the pool reports idle ones, a client in use its own.
   pool.on('error', (error) => log.warn({ error }, 'database connection lost'));
@@ -99,7 +100,7 @@ export async function transact<Result>(ctx: Context, work: (tx: Transaction) => 
   try {
     for (let attempt = 1; ; attempt++) {
       try {
-        const [, result] = await Promise.all([client.query('begin'), work({ ...ctx, db, inTransaction: true })]);
+        const [, result] = await Promise.all([client.query('begin'), work({ inTransaction: true, ...ctx, db })]);
         await client.query('commit');
         return result;
       } catch (error) {

@@ -35,12 +35,12 @@ const rowNumber = z.int().nonnegative();
 export const readNumberCursor = (cursor: string | undefined) =>
   readCursor(cursor, rowNumber) ?? Number.MAX_SAFE_INTEGER;
 
-/** Every item of a paged list, a page in memory at a time. */
+/** A paged list, a page in memory at a time. */
 export async function* allPages<Item>(load: (cursor?: string) => Promise<{ items: Item[]; next: string | null }>) {
   let cursor: string | undefined;
   do {
     const page = await load(cursor);
-    yield* page.items;
+    yield page.items;
     cursor = page.next ?? undefined;
   } while (cursor);
 }

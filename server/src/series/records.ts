@@ -1,7 +1,7 @@
 import { lessonCost, type Series } from '@chalkhour/contract';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { concerns, hasParent, nameOf, seeingAs, selfAndChildren } from '../accounts/household';
-import { peopleIn, selectLessons } from '../lessons/records';
+import { peopleIn, prepareLessons } from '../lessons/records';
 import { mustManage, mustTeachOrManage } from '../lessons/rules';
 import type { Context, Database, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database';
@@ -58,10 +58,8 @@ export const readSeries = async (ctx: Context, viewer: Viewer, id: string) =>
   found((await findSeries(ctx, { id, userId: seeingAs(viewer) }))[0], 'weekly series');
 
 // By its week as well as its start, since a lesson may have been moved well ahead of its week.
-const findStanding = prepared((db) =>
-  selectLessons(db).where(sql`${bookings.seriesId} = ${param('id')} and ${bookings.status} <> 'cancelled'
-    and (${bookings.start} > ${param('now')} or ${bookings.seriesDate} >= ${param('now')}::timestamptz::date - 1)`),
-);
+const findStanding = prepareLessons(sql`${bookings.seriesId} = ${param('id')} and ${bookings.status} <> 'cancelled'
+  and (${bookings.start} > ${param('now')} or ${bookings.seriesDate} >= ${param('now')}::timestamptz::date - 1)`);
 
 /** The lessons of a series' present and coming weeks. */
 export const standingLessons = (ctx: Context, id: string) => findStanding(ctx, { id, now: ctx.now });

@@ -55,8 +55,8 @@ async function expectSearchToAgree(api, diaries, { preference, subject, include 
     .sort((a, b) => (`${a.slots[0] ?? 'never'} ${a.id}` < `${b.slots[0] ?? 'never'} ${b.id}` ? -1 : 1));
 
   const cards = [];
-  for await (const card of allPages((cursor) => api.searchTutors({ ...preference, subject, include, cursor })))
-    cards.push([card.id, card.nextFreeSlot]);
+  for await (const page of allPages((cursor) => api.searchTutors({ ...preference, subject, include, cursor })))
+    cards.push(...page.map((card) => [card.id, card.nextFreeSlot]));
   expect(cards).toEqual(expected.map(({ id, slots }) => [id, slots[0] ?? null]));
 
   const allDay = { ...preference, startMin: undefined, endMin: undefined };

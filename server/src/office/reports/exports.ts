@@ -19,7 +19,8 @@ export interface Period {
   until: Date;
 }
 
-export type Export = (ctx: Context, period: Period) => AsyncIterable<Cell[]>;
+/** Rows, a batch at a time. */
+export type Export = (ctx: Context, period: Period) => AsyncIterable<Cell[][]>;
 
 const BATCH = 500;
 
@@ -50,11 +51,11 @@ function exportByDate<Row extends Dated>(
 ): Export {
   const find = statement<Row>(`${select} order by at, number limit ${BATCH}`);
   return async function* (ctx, period) {
-    yield ['Date', 'Time', 'Name', 'Email', ...headings, 'Account ID'];
+    yield [['Date', 'Time', 'Name', 'Email', ...headings, 'Account ID']];
     for await (const rows of batches<Row>((last) =>
       find(ctx, last?.at ?? period.from, last?.number ?? 0, period.until),
     ))
-      yield* rows.map((row) => [
+      yield rows.map((row) => [
         ...dateAndTime(period, row.at),
         row.name,
         row.email,
@@ -115,7 +116,7 @@ const ledgerLines = exportByDate<Entry>(
 const netMinutes = sql<number>`sum(-sign(ledger.amount)::int * (select duration_min from bookings where id = ledger.booking_id))::int`;
 
 const payroll: Export = async function* ({ db }, { name: period, from, until }) {
-  yield ['Month', 'Tutor', 'Email', 'Lessons charged', 'Lessons refunded', 'Minutes', 'Credits', 'Account ID'];
+  yield [['Month', 'Tutor', 'Email', 'Lessons charged', 'Lessons refunded', 'Minutes', 'Credits', 'Account ID']];
   const tutorsAfter = (last?: { id: string; name: string }) =>
     db
       .select({ id: users.id, name: users.name, email: users.email })
@@ -135,10 +136,10 @@ const payroll: Export = async function* ({ db }, { name: period, from, until }) 
       .where(and(ofThese, isEarning, gte(ledger.createdAt, from), lt(ledger.createdAt, until)))
       .groupBy(ledger.tutorId);
     const byTutor = new Map(earnings.map((earned) => [earned.tutorId, earned]));
-    for (const { id, name, email } of tutors) {
+    yield tutors.flatMap(({ id, name, email }) => {
       const earned = byTutor.get(id);
-      if (earned) yield [period, name, email, earned.lessons, earned.refunds, earned.minutes, earned.credits, id];
-    }
+      return earned ? [[period, name, email, earned.lessons, earned.refunds, earned.minutes, earned.credits, id]] : [];
+    });
   }
 };
 

@@ -82,7 +82,7 @@ const downloads = Object.entries(csvExports).map(([name, rowsOf]) =>
     const { timezone } = desk.agency;
     const period = { name: month ?? 'all-time', timezone, ...(month ? wallClock(timezone).month(month) : allTime) };
     await recordDeed(ctx, desk, { did: `Downloaded the ${name} for ${spellPeriod(month)}`, link: to.reports });
-    return { filename: `${name}-${period.name}.csv`, rows: rowsOf(ctx, period) };
+    return { filename: `${name}-${period.name}.csv`, batches: rowsOf(ctx, period) };
   }),
 );
 
