@@ -139,3 +139,11 @@ test('"book again" offers the same time next week, or the nearest to it', async 
   const [suggestion] = (await parent.api.listSuggestions()).items;
   expect((await parent.api.createBooking(suggestion)).start).toBe(tuesday(1, '17:15'));
 });
+
+test('Book again still offers a tutor who has only recased a venue', async ({ agency }) => {
+  const { parent, tutor, book } = await scene(agency, {}, { locations: ['central library'] });
+  await book(tuesday(), { location: 'central library' });
+  await tutor.api.saveTutorProfile({ ...(await tutor.api.getTutorProfile()), locations: ['Central Library'] });
+  const [suggestion] = (await parent.api.listSuggestions()).items;
+  expect((await parent.api.createBooking(suggestion)).location).toBe('Central Library');
+});

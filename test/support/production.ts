@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { expect, onTestFinished } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/database';
+import { freeAddress } from '../../dev/freeAddress';
 import { startMailbox } from '../../dev/server/mailbox';
 import { scratchDatabase } from './agency';
 
@@ -42,14 +42,6 @@ export async function freshInstallation(): Promise<Settings> {
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Oak Tutors <hello@example.com>',
   };
-}
-
-export async function freeAddress() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { address, port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return { HOST: address, PORT: String(port), PUBLIC_URL: `http://${address}:${port}` };
 }
 
 export async function startProduction(settings: Settings) {

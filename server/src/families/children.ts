@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import { param, prepared, subquery } from '../platform/database';
 import type { Unsent, Viewer } from '../platform/handlers';
 import { whole } from '../platform/paging';
-import { forbidden, found, objection, openActions, type Rules } from '../platform/refusal';
+import { conflict, found, notAllowed, openActions, type Rules } from '../platform/refusal';
 import { bookings, links, students, users } from '../schema';
 import { familyColumns, type Family } from './family';
 import { noSeatLeft } from './linkCodes';
@@ -15,15 +15,15 @@ export const dependsOnOneParent = ({ email, parents }: Family) => !email && pare
 
 export const childRules: Rules<Child['actions'][number], Family> = {
   delegate: ({ email, studentName }) =>
-    email ? undefined : objection('no_login', `Give ${studentName} a login first.`),
+    email ? undefined : conflict('no_login', `Give ${studentName} a login first.`),
   invite: noSeatLeft,
   giveLogin: ({ email, studentName }) =>
-    email ? objection('has_login', `${studentName} already has a login.`) : undefined,
+    email ? conflict('has_login', `${studentName} already has a login.`) : undefined,
   edit: ({ email, studentName }) =>
-    email ? forbidden(`${studentName} changes their own name and level, in Settings.`) : undefined,
+    email ? notAllowed(`${studentName} changes their own name and level, in Settings.`) : undefined,
   unlink: (family) =>
     dependsOnOneParent(family)
-      ? objection(
+      ? conflict(
           'last_parent',
           `${family.studentName} has no login and no other parent. Give them a login first, or delete their account.`,
         )
@@ -31,7 +31,7 @@ export const childRules: Rules<Child['actions'][number], Family> = {
   delete: (family) =>
     dependsOnOneParent(family)
       ? undefined
-      : forbidden('Only the last parent of a child with no login can delete that account.'),
+      : notAllowed('Only the last parent of a child with no login can delete that account.'),
 };
 
 const findChildren = prepared((db) =>

@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { hasParent, parentsOf, whyNotBook } from '../accounts/household';
+import { hasParent, parentsOf, whyNotBook, type Custody } from '../accounts/household';
 import type { Context, Database, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
@@ -40,18 +40,16 @@ export async function ownFamily(ctx: Context, { id }: Pick<Viewer, 'id'>, studen
 export const lockOwnFamily = (tx: Transaction, viewer: Viewer, studentId: string) =>
   lockThenRead(tx, [viewer.id, studentId], () => ownFamily(tx, viewer, studentId));
 
-/** Who books and who pays when this user books for this student, if they may. */
-export async function bookingParty(ctx: Context, viewer: Viewer, studentId: string) {
-  const family = await ownFamily(ctx, viewer, studentId);
-  const reason = whyNotBook(family, viewer);
+/** Who books and who pays when one of the family books for this student, if they may. */
+export function partyOf(student: Custody & { studentId: string }, viewer: Viewer) {
+  const reason = whyNotBook(student, viewer);
   if (reason) throw notAllowed(reason);
-  return {
-    studentId,
-    studentName: family.studentName,
-    bookedById: viewer.id,
-    payerId: family.delegatedBy ?? viewer.id,
-  };
+  const { studentId, studentName, delegatedBy } = student;
+  return { studentId, studentName, bookedById: viewer.id, payerId: delegatedBy ?? viewer.id };
 }
+
+export const bookingParty = async (ctx: Context, viewer: Viewer, studentId: string) =>
+  partyOf(await ownFamily(ctx, viewer, studentId), viewer);
 
 export async function lockBookingParty(tx: Transaction, viewer: Viewer, studentId: string, others: string[]) {
   const read = () => bookingParty(tx, viewer, studentId);

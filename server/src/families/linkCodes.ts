@@ -2,7 +2,7 @@ import { limits, terms } from '@chalkhour/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context, Transaction } from '../platform/context';
 import type { Viewer } from '../platform/handlers';
-import { conflict, objection, raise, Refusal } from '../platform/refusal';
+import { conflict, raise, Refusal } from '../platform/refusal';
 import { randomCode } from '../platform/secrets';
 import { hoursAfter } from '../platform/time';
 import { links, students } from '../schema';
@@ -12,7 +12,7 @@ export const noLinkCode = { linkCode: null, linkCodeExpiresAt: null };
 
 export const noSeatLeft = ({ parents }: Family) =>
   parents.length >= terms.parentsPerChild
-    ? objection('two_parents', 'A student can have at most two parents linked.')
+    ? conflict('two_parents', 'A student can have at most two parents linked.')
     : undefined;
 
 export async function issueLinkCode(tx: Transaction, viewer: Viewer, studentId: string) {

@@ -5,34 +5,15 @@ import { say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import { only, statement } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
-import { badField, raise } from '../platform/refusal';
+import { raise } from '../platform/refusal';
 import { minutesAfter } from '../platform/time';
-import { requireCalendar, type Calendar } from '../slots/calendar';
+import { requireCalendar } from '../slots/calendar';
 import { placeHold } from '../wallet/post';
 import { announce, describe } from './announce';
+import { asOffered } from './offered';
 import { objectionToFirst, planLessons, requireShownCost, toQuote, type Plan, type Wish } from './plan';
 import { readLesson } from './records';
 import { showLesson } from './show';
-
-/** The wish in the tutor's own spelling, or a refusal if they do not offer it. */
-export function asOffered(wish: Wish, { name, subjects, levels, locations }: Calendar): Wish {
-  const pick = (field: 'subject' | 'level' | 'location', offered: string[]) => {
-    const match = offered.find((choice) => choice.toLowerCase() === wish[field].toLowerCase());
-    if (!match) throw badField(field, `${name} does not offer "${wish[field]}"`);
-    return match;
-  };
-  const { studentId, tutorId, payerId, bookedById, durationMin } = wish;
-  return {
-    studentId,
-    tutorId,
-    payerId,
-    bookedById,
-    durationMin,
-    subject: pick('subject', subjects),
-    level: pick('level', levels),
-    location: pick('location', locations),
-  };
-}
 
 const insertLesson = statement(`
   with known as (select id from threads where student_id = $1 and tutor_id = $2),

@@ -3,7 +3,7 @@ import { usageAround } from '../families/allowance';
 import type { Context } from '../platform/context';
 import { only, statement } from '../platform/database';
 import type { Unsent } from '../platform/handlers';
-import { conflict, objection, type Objection } from '../platform/refusal';
+import { conflict, type Refusal } from '../platform/refusal';
 import { minuteOf, minutesAfter } from '../platform/time';
 import type { Lesson } from '../schema';
 import { spansWhere, without, type Calendar } from '../slots/calendar';
@@ -100,26 +100,26 @@ export async function planLessons(
   return { wish, dates, costCredits, available: Math.min(available, allowed) };
 }
 
-const slotTaken = objection('slot_taken', 'Slot no longer available');
+const slotTaken = conflict('slot_taken', 'Slot no longer available');
 
-export const objections: Record<WeekOutcome, Objection | undefined> = {
+export const objections: Record<WeekOutcome, Refusal | undefined> = {
   booked: undefined,
-  already_booked: objection('already_booked', 'That week already has its lesson.'),
-  skipped: objection('skipped', 'That week has been skipped.'),
+  already_booked: conflict('already_booked', 'That week already has its lesson.'),
+  skipped: conflict('skipped', 'That week has been skipped.'),
   blocked: slotTaken,
   unavailable: slotTaken,
   clash: slotTaken,
-  too_soon: objection('too_soon', 'That time has passed, or is sooner than this tutor takes bookings.'),
-  student_busy: objection('student_busy', 'The student already has a lesson at that time.'),
-  over_limit: objection('over_limit', 'This would go over the monthly limit that your parent has set.'),
-  credits_short: objection('credits_short', 'There are not enough credits for this lesson.'),
+  too_soon: conflict('too_soon', 'That time has passed, or is sooner than this tutor takes bookings.'),
+  student_busy: conflict('student_busy', 'The student already has a lesson at that time.'),
+  over_limit: conflict('over_limit', 'This would go over the monthly limit that your parent has set.'),
+  credits_short: conflict('credits_short', 'There are not enough credits for this lesson.'),
 };
 
 /** The date that a person has picked must itself be bookable. */
 export function objectionToFirst({ dates }: Plan, now: Date) {
   const { start, outcome } = only(dates);
   if (start > latestStart(now))
-    return objection('too_far', `Lessons can be booked up to ${terms.bookAheadDays} days ahead.`);
+    return conflict('too_far', `Lessons can be booked up to ${terms.bookAheadDays} days ahead.`);
   return objections[outcome];
 }
 
@@ -133,7 +133,7 @@ export function requireShownCost({ costCredits }: Plan, expectedCost: number | u
 
 export function toQuote(
   { wish, dates, costCredits, available }: Plan,
-  objected: Objection | undefined,
+  objected: Refusal | undefined,
   now: Date,
 ): Unsent<Quote> {
   const costOfAll = (outcome: WeekOutcome) => dates.filter((date) => date.outcome === outcome).length * costCredits;

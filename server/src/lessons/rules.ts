@@ -2,7 +2,7 @@ import { terms, type LessonAction } from '@chalkhour/contract';
 import { whyNotBook, type Custody } from '../accounts/household';
 import type { Transaction } from '../platform/context';
 import type { Viewer } from '../platform/handlers';
-import { forbidden, objection, raise, type Objection, type Rules } from '../platform/refusal';
+import { conflict, notAllowed, raise, type Refusal, type Rules } from '../platform/refusal';
 import { hoursAfter } from '../platform/time';
 import { lockLesson, type LessonRecord } from './records';
 
@@ -20,79 +20,79 @@ export const cancelCharge = ({ lesson, viewer, now }: Situation) =>
 
 export function mustManage(custody: Custody, viewer: Viewer) {
   const reason = viewer.role === 'tutor' ? 'Only the family can do this.' : whyNotBook(custody, viewer);
-  return reason ? forbidden(reason) : undefined;
+  return reason ? notAllowed(reason) : undefined;
 }
 
 export const mustTeachOrManage = (custody: Custody, viewer: Viewer) =>
   viewer.role === 'tutor' ? undefined : mustManage(custody, viewer);
 
-type Rule = (situation: Situation) => Objection | undefined;
+type Rule = (situation: Situation) => Refusal | undefined;
 
 const need =
-  (holds: (situation: Situation) => unknown, otherwise: Objection): Rule =>
+  (holds: (situation: Situation) => unknown, otherwise: Refusal): Rule =>
   (situation) =>
     holds(situation) ? undefined : otherwise;
 
 const all =
   (...rules: Rule[]): Rule =>
   (situation) =>
-    rules.reduce<Objection | undefined>((first, rule) => first ?? rule(situation), undefined);
+    rules.reduce<Refusal | undefined>((first, rule) => first ?? rule(situation), undefined);
 
 const manages: Rule = ({ lesson, viewer }) => mustManage(lesson, viewer);
 const teachesOrManages: Rule = ({ lesson, viewer }) => mustTeachOrManage(lesson, viewer);
-const teaches = need(({ viewer }) => viewer.role === 'tutor', forbidden('Only the tutor can do this.'));
-const inFamily = need(({ viewer }) => viewer.role !== 'tutor', forbidden('Only the family can do this.'));
+const teaches = need(({ viewer }) => viewer.role === 'tutor', notAllowed('Only the tutor can do this.'));
+const inFamily = need(({ viewer }) => viewer.role !== 'tutor', notAllowed('Only the family can do this.'));
 
 const stillOn = need(
   ({ lesson }) => lesson.status === 'booked',
-  objection('settled', 'This lesson has already been marked or cancelled.'),
+  conflict('settled', 'This lesson has already been marked or cancelled.'),
 );
 const started = need(
   ({ lesson, now }) => lesson.start <= now,
-  objection('not_started', 'A lesson can be marked once it has started.'),
+  conflict('not_started', 'A lesson can be marked once it has started.'),
 );
 const notStarted = need(
   ({ lesson, now }) => now < lesson.start,
-  objection('started', 'This lesson has started, so it can no longer be cancelled.'),
+  conflict('started', 'This lesson has started, so it can no longer be cancelled.'),
 );
 const inGoodTime = need(
   ({ lesson, now }) => isFreeToCancel(lesson, now),
-  objection(
+  conflict(
     'too_late',
     `A lesson can be moved until ${terms.freeCancelHours} hours before it starts. After that, ask the tutor to propose a new time.`,
   ),
 );
 const weekly = need(
   ({ lesson }) => lesson.seriesId,
-  objection('not_weekly', 'This lesson is not part of a weekly series.'),
+  conflict('not_weekly', 'This lesson is not part of a weekly series.'),
 );
 const seriesActive = need(
   ({ lesson }) => lesson.seriesState === 'active',
-  objection('series_inactive', 'This weekly series has stopped.'),
+  conflict('series_inactive', 'This weekly series has stopped.'),
 );
 const seriesInactive = need(
   ({ lesson }) => lesson.seriesState !== 'active',
-  objection('series_active', 'This weekly series is running.'),
+  conflict('series_active', 'This weekly series is running.'),
 );
 const proposed = need(
   ({ lesson, now }) => lesson.proposedStart && lesson.proposedStart > now,
-  objection('no_proposal', 'No new time is waiting for an answer.'),
+  conflict('no_proposal', 'No new time is waiting for an answer.'),
 );
 const marked = need(
   ({ lesson }) => lesson.status === 'held' || lesson.status === 'no_show',
-  objection('not_marked', 'Mark the lesson as held or a no-show before writing its note.'),
+  conflict('not_marked', 'Mark the lesson as held or a no-show before writing its note.'),
 );
 const hasHomework = need(
   ({ lesson }) => lesson.note?.homework,
-  objection('no_homework', 'This lesson has no homework.'),
+  conflict('no_homework', 'This lesson has no homework.'),
 );
 const charged = need(
   ({ lesson }) => lesson.payment === 'charged',
-  objection('not_charged', 'Only a lesson that has been charged can be reported.'),
+  conflict('not_charged', 'Only a lesson that has been charged can be reported.'),
 );
 const unreported = need(
   ({ lesson }) => !lesson.report,
-  objection('already_reported', 'This lesson has already been reported.'),
+  conflict('already_reported', 'This lesson has already been reported.'),
 );
 
 export const lessonRules: Rules<LessonAction, Situation> = {

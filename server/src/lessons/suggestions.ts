@@ -9,9 +9,9 @@ import { dateOf, daysAfter, instantOf, minuteOf, weekdayOf, type Day } from '../
 import { wallClock } from '../platform/zones';
 import { bookings } from '../schema';
 import { readCalendar, studentLessons } from '../slots/calendar';
-import { earliestStart, freeTime } from '../slots/freeTime';
-import { allFits, meets } from '../slots/spans';
+import { startsFreeToBoth } from '../slots/freeSlots';
 import { toWanted } from '../slots/windows';
+import { isOffered } from './offered';
 import { prepareLessons, type LessonRecord } from './records';
 
 const DAYS_SEARCHED = 21;
@@ -31,12 +31,7 @@ async function suggestAgain(ctx: Context, last: LessonRecord): Promise<Unsent<Su
     readCalendar(ctx, tutorId, from, daysAfter(from, DAYS_SEARCHED)),
     studentLessons(ctx, studentId),
   ]);
-  if (
-    !calendar?.subjects.includes(subject) ||
-    !calendar.levels.includes(level) ||
-    !calendar.locations.includes(location)
-  )
-    return [];
+  if (!calendar || !isOffered(last, calendar)) return [];
 
   const clock = wallClock(calendar.timezone);
   const firstDay = clock.dayAt(from);
@@ -47,14 +42,9 @@ async function suggestAgain(ctx: Context, last: LessonRecord): Promise<Unsent<Su
   const wanted = toWanted({ timezone: calendar.timezone, durationMin, from: dateOf(firstDay) }, ctx.now, DAYS_SEARCHED);
 
   let best: { start: Date; cost: number } | undefined;
-  for (const minute of allFits(
-    freeTime(calendar, [firstDay, firstDay + DAYS_SEARCHED]),
-    wanted,
-    earliestStart(calendar, ctx.now),
-  )) {
-    const start = instantOf(minute);
+  for (const start of startsFreeToBoth(calendar, studentBusy, wanted, ctx.now)) {
     const day = clock.dayAt(start);
-    if (daysTogether.includes(day) || meets(studentBusy, [minute, minute + durationMin])) continue;
+    if (daysTogether.includes(day)) continue;
     const cost =
       Math.abs(minuteOf(start) - clock.minuteAt(day, usualMin)) +
       (weekdayOf(day) === weekdayOf(lastLessonDay) ? 0 : COST_OF_ANOTHER_WEEKDAY) +

@@ -9,7 +9,7 @@ import type { Context, Transaction } from '../platform/context';
 import { param } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
-import { objection, raise } from '../platform/refusal';
+import { conflict, raise } from '../platform/refusal';
 import { pendingPurchases } from '../purchases/records';
 import { commitmentsWhere, costOfLeaving, peopleCommitted, unwind } from './commitments';
 import { eraseUser } from './erase';
@@ -55,7 +55,7 @@ const lockTies = (tx: Transaction, leaver: Leaver) =>
 
 const objectionToLeaving = async (ctx: Context, { id }: Leaver) =>
   (await pendingPurchases(ctx, id)).length > 0
-    ? objection(
+    ? conflict(
         'purchase_pending',
         'A purchase is still pending. Wait for it, or cancel it on Balance, before deleting your account.',
       )

@@ -1,15 +1,16 @@
 import type { z } from 'zod';
 
-/** A "no" whose message is fit to show. Throwing one rolls the transaction back. */
-export class Refusal extends Error {
+/**
+ * A "no" whose message is fit to show. Throwing one rolls the transaction back. It is no `Error`, so it costs no stack
+ * trace, and a list can weigh a dozen for each row.
+ */
+export class Refusal {
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
+    readonly message: string,
     readonly fields?: Record<string, string>,
-  ) {
-    super(message);
-  }
+  ) {}
 }
 
 export const badField = (field: string, message: string) =>
@@ -32,18 +33,12 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new Refusal(400, 'bad_input', Object.values(fields)[0] ?? 'Check what you entered', fields);
 }
 
-/** A refusal not yet made. It costs no stack trace, so a list can weigh a dozen for each row. */
-export type Objection = Pick<Refusal, 'status' | 'code' | 'message'>;
-
-export const objection = (code: string, message: string): Objection => ({ status: 409, code, message });
-export const forbidden = (message: string): Objection => ({ status: 403, code: 'not_allowed', message });
-
-export function raise(objected: Objection | undefined) {
-  if (objected) throw new Refusal(objected.status, objected.code, objected.message);
+export function raise(refusal: Refusal | undefined) {
+  if (refusal) throw refusal;
 }
 
 /** One table decides both what a user is offered and what they are refused. */
-export type Rules<Action extends string, Case> = Record<Action, (situation: Case) => Objection | undefined>;
+export type Rules<Action extends string, Case> = Record<Action, (situation: Case) => Refusal | undefined>;
 
 export const openActions = <Action extends string, Case>(rules: Rules<Action, Case>, situation: Case) =>
   (Object.keys(rules) as Action[]).filter((action) => !rules[action](situation));

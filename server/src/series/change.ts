@@ -1,5 +1,5 @@
 import type { Parsed } from '@chalkhour/contract';
-import { bookingParty } from '../families/family';
+import { partyOf } from '../families/family';
 import { describe } from '../lessons/announce';
 import { objectionToFirst } from '../lessons/plan';
 import { isFreeToCancel } from '../lessons/rules';
@@ -8,8 +8,6 @@ import { dayOnly, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import type { Caller, Viewer } from '../platform/handlers';
 import { conflict } from '../platform/refusal';
-import { dayOf } from '../platform/time';
-import { wallClock } from '../platform/zones';
 import { announceSeries } from './announce';
 import {
   alreadyDecided,
@@ -17,6 +15,7 @@ import {
   readSeries,
   readWithLessons,
   showSeries,
+  startOn,
   type SeriesWithLessons,
 } from './records';
 import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
@@ -27,11 +26,11 @@ async function planChange(
   { weekly, lessons }: SeriesWithLessons,
   change: Parsed<'quoteChange'>,
 ) {
-  const party = await bookingParty(ctx, viewer, weekly.studentId);
+  const party = partyOf(weekly, viewer);
   const from = new Date(change.from);
   if (weekly.state !== 'active') throw conflict('series_inactive', 'Resume this weekly series before changing it.');
   // Any later, and the weeks in between would be neither booked nor reserved.
-  if (from > wallClock(weekly.timezone).instantAt(dayOf(weekly.nextDate), weekly.startMin)) {
+  if (from > startOn(weekly, weekly.nextDate)) {
     throw conflict('too_far', 'A weekly time can be changed from any week that is already booked, or the next.');
   }
   const replacing = lessons.filter((lesson) => lesson.start >= from && isFreeToCancel(lesson, ctx.now));

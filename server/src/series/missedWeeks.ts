@@ -1,6 +1,6 @@
 import type { MissedWeek, Parsed } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
-import { bookingParty } from '../families/family';
+import { partyOf } from '../families/family';
 import { announceBooked, savePlan } from '../lessons/book';
 import { objections, planLessons, requireShownCost } from '../lessons/plan';
 import { mustManage } from '../lessons/rules';
@@ -9,32 +9,43 @@ import { only } from '../platform/database';
 import type { Unsent, Viewer } from '../platform/handlers';
 import { whole } from '../platform/paging';
 import { conflict, raise } from '../platform/refusal';
-import { dayOf } from '../platform/time';
-import { wallClock } from '../platform/zones';
 import { series } from '../schema';
 import { requireCalendar } from '../slots/calendar';
-import { familySeries, lockWithLessons, type SeriesRecord } from './records';
+import { familySeries, lockWithLessons, startOn, type SeriesRecord } from './records';
 
-async function planWeek(ctx: Context, viewer: Viewer, weekly: SeriesRecord, seriesDate: string) {
-  const wish = { ...weekly, ...(await bookingParty(ctx, viewer, weekly.studentId)) };
-  const start = wallClock(weekly.timezone).instantAt(dayOf(seriesDate), weekly.startMin);
-  return planLessons(ctx, wish, [{ start, seriesDate }], {
-    calendar: await requireCalendar(ctx, weekly.tutorId, start),
-  });
+/** Plans weeks of a series that have no lesson, one at a time. They lie between the dates given. */
+export async function weekPlanner(ctx: Context, wish: SeriesRecord, from: string, to = from) {
+  const calendar = await requireCalendar(ctx, wish.tutorId, startOn(wish, from), startOn(wish, to));
+  return (seriesDate: string) =>
+    planLessons(ctx, wish, [{ start: startOn(wish, seriesDate), seriesDate }], { calendar });
 }
 
 export async function listMissedWeeks(ctx: Context, viewer: Viewer) {
   const weeks: Unsent<MissedWeek>[] = [];
   for (const weekly of await familySeries(ctx, viewer)) {
-    if (mustManage(weekly, viewer)) continue;
-    const { id: seriesId, subject, studentName, tutorName } = weekly;
-    for (const date of weekly.shortDates) {
-      const { dates, costCredits } = await planWeek(ctx, viewer, weekly, date);
+    const { id: seriesId, subject, studentName, tutorName, shortDates } = weekly;
+    if (!shortDates[0] || mustManage(weekly, viewer)) continue;
+    const planWeek = await weekPlanner(
+      ctx,
+      { ...weekly, ...partyOf(weekly, viewer) },
+      shortDates[0],
+      shortDates.at(-1),
+    );
+    for (const date of shortDates) {
+      const { dates, costCredits } = await planWeek(date);
       const { start, outcome } = only(dates);
       if (outcome === 'booked') weeks.push({ seriesId, date, start, subject, studentName, tutorName, costCredits });
     }
   }
   return whole(weeks);
+}
+
+/** Books a week that the series has passed over. */
+export async function bookWeek(tx: Transaction, viewer: Viewer, wish: SeriesRecord, date: string, shownCost?: number) {
+  const plan = await (await weekPlanner(tx, wish, date))(date);
+  requireShownCost(plan, shownCost);
+  raise(objections[only(plan.dates).outcome]);
+  return announceBooked(tx, viewer, only(await savePlan(tx, plan, wish.id)));
 }
 
 export async function bookMissedWeek(
@@ -43,15 +54,12 @@ export async function bookMissedWeek(
   { id, date, expectedCost }: Parsed<'bookMissedWeek'>,
 ) {
   const { weekly } = await lockWithLessons(tx, viewer, id);
-  raise(mustManage(weekly, viewer));
+  const wish = { ...weekly, ...partyOf(weekly, viewer) };
   if (weekly.state === 'ended' || !weekly.shortDates.includes(date))
     throw conflict('not_missed', 'That week is not waiting to be booked.');
-  const plan = await planWeek(tx, viewer, weekly, date);
-  requireShownCost(plan, expectedCost);
-  raise(objections[only(plan.dates).outcome]);
   await tx.db
     .update(series)
     .set({ misses: 0, shortDates: weekly.shortDates.filter((other) => other !== date) })
     .where(eq(series.id, id));
-  return announceBooked(tx, viewer, only(await savePlan(tx, plan, id)));
+  return bookWeek(tx, viewer, wish, date, expectedCost);
 }

@@ -1,7 +1,7 @@
 import type { Wish } from '../lessons/plan';
 import type { Context } from '../platform/context';
 import { statement } from '../platform/database';
-import { objection } from '../platform/refusal';
+import { conflict } from '../platform/refusal';
 import { dayOf } from '../platform/time';
 import type { Calendar } from '../slots/calendar';
 import { weeklySpans, withGap, type Days, type WeeklyTime } from '../slots/freeTime';
@@ -34,7 +34,7 @@ export async function objectionToOverlap(
         meets(taken, withGap(span, sameTutor ? calendar.gapMin : 0)),
       )
     ) {
-      return objection(
+      return conflict(
         'series_overlap',
         `The ${sameTutor ? 'tutor' : 'student'} has another weekly lesson at that time. Book it once, or pick another time.`,
       );

@@ -8,7 +8,7 @@ import { param, prepared } from '../platform/database';
 import type { Unsent, Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
 import { whole } from '../platform/paging';
-import { found, objection, openActions, type Rules } from '../platform/refusal';
+import { conflict, found, openActions, type Rules } from '../platform/refusal';
 import { dateOf, dayOf, mondayOf, weekdayOf, weeklyFrom, type Day } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { bookings, series, students, tutors } from '../schema';
@@ -34,6 +34,9 @@ export type SeriesRecord = Awaited<ReturnType<typeof selectSeries>>[number];
 
 export const weeklyCost = ({ ratePerHour, durationMin }: SeriesRecord) => lessonCost(ratePerHour, durationMin);
 
+export const startOn = ({ timezone, startMin }: SeriesRecord, date: string) =>
+  wallClock(timezone).instantAt(dayOf(date), startMin);
+
 /** The series' first weekly start after an instant. */
 export function nextStartAfter({ timezone, firstDate, startMin }: SeriesRecord, after: Date) {
   const clock = wallClock(timezone);
@@ -44,10 +47,10 @@ export function nextStartAfter({ timezone, firstDate, startMin }: SeriesRecord, 
 export const seriesRules: Rules<Series['actions'][number], { weekly: SeriesRecord; viewer: Viewer }> = {
   end: ({ weekly, viewer }) =>
     mustTeachOrManage(weekly, viewer) ??
-    (weekly.state === 'ended' ? objection('series_inactive', 'This weekly series has already ended.') : undefined),
+    (weekly.state === 'ended' ? conflict('series_inactive', 'This weekly series has already ended.') : undefined),
   resume: ({ weekly, viewer }) =>
     mustManage(weekly, viewer) ??
-    (weekly.state === 'active' ? objection('series_active', 'This weekly series is already running.') : undefined),
+    (weekly.state === 'active' ? conflict('series_active', 'This weekly series is already running.') : undefined),
 };
 
 const findSeries = prepared((db) =>

@@ -1,5 +1,5 @@
 import { terms, type Parsed } from '@chalkhour/contract';
-import { bookingParty } from '../families/family';
+import { partyOf } from '../families/family';
 import { describe } from '../lessons/announce';
 import { objections, type Plan } from '../lessons/plan';
 import { say } from '../notices/phrases';
@@ -37,7 +37,7 @@ async function planResume(ctx: Context, viewer: Viewer, standing: SeriesWithLess
   const start = nextStartAfter(weekly, hoursAfter(ctx.now, terms.freeCancelHours));
   const weeksOnceDecided = (dayOf(weekly.nextDate) - wallClock(weekly.timezone).dayAt(start)) / 7;
   return planWeeks(ctx, {
-    wish: { ...weekly, ...(await bookingParty(ctx, viewer, weekly.studentId)) },
+    wish: { ...weekly, ...partyOf(weekly, viewer) },
     seriesId: weekly.id,
     start,
     startMin: weekly.startMin,

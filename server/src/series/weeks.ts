@@ -1,10 +1,11 @@
 import { terms, type WeekOutcome } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
-import { asOffered, savePlan } from '../lessons/book';
+import { savePlan } from '../lessons/book';
+import { asOffered } from '../lessons/offered';
 import { planLessons, requireShownCost, toQuote, type Plan, type Wish } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/database';
-import { raise, type Objection } from '../platform/refusal';
+import { raise, type Refusal } from '../platform/refusal';
 import { dateOf, daysAfter, type Day } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { series, type Lesson } from '../schema';
@@ -17,7 +18,7 @@ interface Opening {
   wish: Wish & { studentName: string };
   start: Date;
   /** Which outcomes keep it from going ahead. */
-  objectTo(plan: Plan, now: Date): Objection | undefined;
+  objectTo(plan: Plan, now: Date): Refusal | undefined;
   seriesId?: string;
   startMin?: number;
   weeks?: number;

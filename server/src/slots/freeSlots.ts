@@ -2,9 +2,18 @@ import type { Context } from '../platform/context';
 import { instantOf } from '../platform/time';
 import type { Lesson } from '../schema';
 import { requireCalendar, studentLessons, without, type Calendar } from './calendar';
-import { earliestStart, freeTime } from './freeTime';
-import { allFits, meets, type Wanted } from './spans';
+import { earliestStart, freeTime, type Diary } from './freeTime';
+import { allFits, meets, type Span, type Wanted } from './spans';
 import { daysCovering } from './windows';
+
+const reachOf = ({ windows }: Wanted) =>
+  [instantOf(windows[0]?.[0] ?? 0), instantOf(windows.at(-1)?.[1] ?? 0)] as const;
+
+/** Every start at which both the tutor and the student are free. */
+export const startsFreeToBoth = (diary: Diary, studentBusy: Span[], wanted: Wanted, now: Date) =>
+  allFits(freeTime(diary, daysCovering(...reachOf(wanted))), wanted, earliestStart(diary, now))
+    .filter((start) => !meets(studentBusy, [start, start + wanted.durationMin]))
+    .map(instantOf);
 
 interface Allowances {
   /** Leaves out this student's other lessons. */
@@ -21,16 +30,10 @@ export async function freeSlots(
   wanted: Wanted,
   { studentId, replacing = [], overrides }: Allowances = {},
 ) {
-  const from = instantOf(wanted.windows[0]?.[0] ?? 0);
-  const until = instantOf(wanted.windows.at(-1)?.[1] ?? 0);
   const [calendar, studentsOwn] = await Promise.all([
-    requireCalendar(ctx, tutorId, from, until),
+    requireCalendar(ctx, tutorId, ...reachOf(wanted)),
     studentId ? studentLessons(ctx, studentId) : [],
   ]);
-
   const diary = { ...calendar, ...overrides, lessons: without(calendar.lessons, replacing) };
-  const studentBusy = without(studentsOwn, replacing);
-  return allFits(freeTime(diary, daysCovering(from, until)), wanted, earliestStart(diary, ctx.now))
-    .filter((start) => !meets(studentBusy, [start, start + wanted.durationMin]))
-    .map(instantOf);
+  return startsFreeToBoth(diary, without(studentsOwn, replacing), wanted, ctx.now);
 }

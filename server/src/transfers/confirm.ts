@@ -1,6 +1,6 @@
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Transaction } from '../platform/context';
-import { conflict, objection, raise } from '../platform/refusal';
+import { conflict, raise } from '../platform/refusal';
 import { lockPurchase } from '../purchases/records';
 import { changePurchase, markPaid } from '../purchases/settle';
 import { transfers, users, type PurchaseRow, type Transfer } from '../schema';
@@ -13,13 +13,13 @@ export async function requireOpenWallet({ db }: Transaction, payerId: string) {
 
 /** `quoting` are the statement lines that quote the purchase's reference. */
 export function whyNotConfirm({ status, method, paidLate }: PurchaseRow, quoting: Transfer[]) {
-  if (status === 'succeeded') return objection('already_credited', 'This purchase has already been credited.');
-  if (method === 'card' && !paidLate) return objection('not_paid', 'The card processor has not taken this money.');
+  if (status === 'succeeded') return conflict('already_credited', 'This purchase has already been credited.');
+  if (method === 'card' && !paidLate) return conflict('not_paid', 'The card processor has not taken this money.');
   // Left waiting, that line could be credited a second time.
   if (quoting.some((line) => line.status === 'waiting'))
-    return objection('transfer_waiting', 'A transfer with this reference is waiting. Credit it from its own page.');
+    return conflict('transfer_waiting', 'A transfer with this reference is waiting. Credit it from its own page.');
   if (status === 'failed' && quoting.some((line) => line.status === 'credited'))
-    return objection('already_credited', 'The transfer with this reference has been credited as another purchase.');
+    return conflict('already_credited', 'The transfer with this reference has been credited as another purchase.');
   return undefined;
 }
 

@@ -25,23 +25,10 @@ export async function lockTutor(tx: Transaction, id: string) {
   return readTutor(tx, id);
 }
 
-const publicDetails = ({
-  userId,
-  name,
-  bio,
-  subjects,
-  levels,
-  locations,
-  timezone,
-}: Awaited<ReturnType<typeof readTutor>>) => ({
-  id: userId,
-  name,
-  bio,
-  subjects,
-  levels,
-  locations,
-  timezone,
-});
+function publicDetails(tutor: Awaited<ReturnType<typeof readTutor>>) {
+  const { userId: id, name, bio, subjects, levels, locations, timezone } = tutor;
+  return { id, name, bio, subjects, levels, locations, timezone };
+}
 
 export async function showTutor(ctx: Context, _viewer: Viewer, { id }: Parsed<'getTutor'>): Promise<Tutor> {
   const tutor = await readTutor(ctx, id);
