@@ -23,7 +23,7 @@ export type { Notice, NoticeKind, NoticeTarget, PushMessage } from './notices';
 export { refusal, roles } from './route';
 export type { RefusalBody, Role, Route } from './route';
 export { seriesStates } from './series';
-export type { MissedWeek, Series } from './series';
+export type { BreakOutcome, MissedWeek, Series } from './series';
 export type { TutorCard, Wait } from './slots';
 export { tutorStatuses } from './tutors';
 export type { Availability, Block, ExtraHours, Pupil, Tutor, TutorProfile } from './tutors';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { booking, quote } from './lessons';
 import { anyRole, byId, family, listOf, nothing, type Route } from './route';
-import { credits, date, instant } from './values';
+import { credits, date, id, instant, timezone } from './values';
 
 /** A series stops when it is `ended`, has `missed` two weeks running, or its student has `linked` a parent. */
 export const seriesStates = ['active', 'ended', 'missed', 'linked'] as const;
@@ -27,6 +27,8 @@ export const series = z.object({
   state: z.enum(seriesStates),
   nextGenerateDate: z.string(),
   skippedDates: z.array(z.string()),
+  /** Those still to come, and what bringing each back would hold now. A series that the app cached may lack them. */
+  skippedWeeks: z.array(z.object({ date: z.string(), start: z.string(), costCredits: z.int() })).default([]),
   actions: z.array(z.enum(['end', 'resume'])),
 });
 export type Series = z.infer<typeof series>;
@@ -45,6 +47,21 @@ export type MissedWeek = z.infer<typeof missedWeek>;
 const priced = byId.extend({ expectedCost: credits.optional() });
 /** Lessons starting at `from` or later give way to weekly ones from `start`. */
 const change = priced.extend({ from: instant, start: instant });
+
+/** Inclusive dates in `timezone`, for one student or else the whole family. */
+const breakDates = z.object({ from: date, to: date, timezone: timezone.optional(), studentId: id.optional() });
+
+/** A booked lesson is `cancelled`, and a week not booked yet `skipped`. The others go ahead. */
+const breakOutcome = z.enum(['cancelled', 'skipped', 'too_near', 'not_managed']);
+export type BreakOutcome = z.infer<typeof breakOutcome>;
+
+const breakSummary = z.object({
+  lessons: z.array(
+    z.object({ start: z.string(), subject: z.string(), studentName: z.string(), outcome: breakOutcome }),
+  ),
+  /** Released by the cancellations. */
+  credits: z.int(),
+});
 
 export const seriesRoutes = {
   listSeries: {
@@ -111,6 +128,30 @@ export const seriesRoutes = {
     input: priced.extend({ date }),
     output: booking,
     status: 201,
+  },
+  previewBreak: {
+    summary: 'What a break between two dates would cancel and skip',
+    method: 'GET',
+    path: '/break',
+    access: family,
+    input: breakDates,
+    output: breakSummary,
+  },
+  takeBreak: {
+    summary: 'Cancel the lessons between two dates that are free to cancel, and skip the weeks not booked yet',
+    method: 'POST',
+    path: '/break',
+    access: family,
+    input: breakDates,
+    output: breakSummary,
+  },
+  restoreWeek: {
+    summary: 'Bring back a skipped week, if its time is still free',
+    method: 'POST',
+    path: '/series/:id/restore',
+    access: family,
+    input: priced.extend({ date }),
+    output: series,
   },
   getOutlook: {
     summary: 'How long the credits will last the series that the user pays for',

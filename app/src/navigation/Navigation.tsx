@@ -17,6 +17,7 @@ import { HeldLessons } from '@/screens/family/HeldLessons';
 import { Notes } from '@/screens/family/Notes';
 import { PurchaseDetail } from '@/screens/family/PurchaseDetail';
 import { Purchases } from '@/screens/family/Purchases';
+import { TakeBreak } from '@/screens/family/TakeBreak';
 import { TopUp } from '@/screens/family/TopUp';
 import { TutorDetail } from '@/screens/family/TutorDetail';
 import { WeeklySlots } from '@/screens/family/WeeklySlots';
@@ -72,6 +73,7 @@ export function Navigation() {
               <Stack.Screen name="ConfirmBooking" component={ConfirmBooking} />
               <Stack.Screen name="ConfirmSeries" component={ConfirmSeries} />
               <Stack.Screen name="WeeklySlots" component={WeeklySlots} />
+              <Stack.Screen name="TakeBreak" component={TakeBreak} />
               <Stack.Screen name="Notes" component={Notes} />
               <Stack.Screen name="HeldLessons" component={HeldLessons} />
               <Stack.Screen name="TopUp" component={TopUp} />

@@ -42,6 +42,7 @@ const screens = {
   ConfirmBooking: { path: 'confirm', parse: { durationMin, repeatWeekly: flag, again: flag } },
   WeeklySlots: 'weekly',
   ConfirmSeries: 'weekly/:id',
+  TakeBreak: 'break',
   Notes: 'notes',
   HeldLessons: 'balance/held',
   TopUp: { path: 'top-up', parse: { short: Number } },

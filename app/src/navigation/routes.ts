@@ -49,6 +49,7 @@ export type StackParams = {
   /** With `from` and `start`, the weekly time changes. Without them, the series resumes. */
   ConfirmSeries: ById & { from?: string; start?: string };
   WeeklySlots: undefined;
+  TakeBreak: { studentId?: string } | undefined;
   Notes: { studentId?: string } | undefined;
   HeldLessons: undefined;
   /** `short` is the credits that a booking underneath is waiting for. */

@@ -24,8 +24,11 @@ export const releaseAll = (tx: Transaction, lessons: LessonRecord[]) =>
 
 const addSkippedDate = statement('update series set skipped_dates = skipped_dates || to_jsonb($2::text) where id = $1');
 
-/** Keeps a series that is resumed or changed from booking this week again. */
-export async function recordSkip(tx: Transaction, { seriesId, seriesDate }: LessonRecord) {
+/** Keeps a series from booking this week, also once it is resumed or changed. */
+export async function recordSkip(
+  tx: Transaction,
+  { seriesId, seriesDate }: Pick<LessonRecord, 'seriesId' | 'seriesDate'>,
+) {
   if (seriesId) await addSkippedDate(tx, seriesId, seriesDate);
 }
 

@@ -14,10 +14,11 @@ import {
   lockWithLessons,
   readSeries,
   readWithLessons,
-  showSeries,
   startOn,
   type SeriesWithLessons,
 } from './records';
+import { showSeries } from './show';
+import { unskip } from './skips';
 import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
 
 async function planChange(
@@ -58,7 +59,7 @@ export async function changeSeries(tx: Transaction, caller: Caller, change: Pars
   await releaseAll(tx, planned.replacing);
   await saveWeeks(tx, planned, change.expectedCost);
 
-  const weekly = await readSeries(tx, caller, change.id);
+  const weekly = await unskip(tx, await readSeries(tx, caller, change.id), planned.timing.firstDate);
   const body = say`${describe(weekly)}. ${caller.name} changed its time for the lessons from ${dayOnly(new Date(change.from))} on.`;
   await announceSeries(tx, weekly, 'moved', say`Weekly lesson moves to ${new Date(change.start)}`, body, caller.id);
   return showSeries(tx, caller, weekly);

@@ -9,7 +9,8 @@ import type { Caller } from '../platform/handlers';
 import { raise } from '../platform/refusal';
 import { series } from '../schema';
 import { announceSeries } from './announce';
-import { lockWithLessons, seriesRules, showSeries } from './records';
+import { lockWithLessons } from './records';
+import { seriesRules, showSeries } from './show';
 
 export async function endSeries(tx: Transaction, caller: Caller, { id }: Parsed<'endSeries'>) {
   const { weekly, lessons } = await lockWithLessons(tx, caller, id);

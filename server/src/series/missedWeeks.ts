@@ -1,24 +1,15 @@
 import type { MissedWeek, Parsed } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
 import { partyOf } from '../families/family';
-import { announceBooked, savePlan } from '../lessons/book';
-import { objections, planLessons, requireShownCost } from '../lessons/plan';
 import { mustManage } from '../lessons/rules';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/database';
 import type { Unsent, Viewer } from '../platform/handlers';
 import { whole } from '../platform/paging';
-import { conflict, raise } from '../platform/refusal';
+import { conflict } from '../platform/refusal';
 import { series } from '../schema';
-import { requireCalendar } from '../slots/calendar';
-import { familySeries, lockWithLessons, startOn, type SeriesRecord } from './records';
-
-/** Plans weeks of a series that have no lesson, one at a time. They lie between the dates given. */
-export async function weekPlanner(ctx: Context, wish: SeriesRecord, from: string, to = from) {
-  const calendar = await requireCalendar(ctx, wish.tutorId, startOn(wish, from), startOn(wish, to));
-  return (seriesDate: string) =>
-    planLessons(ctx, wish, [{ start: startOn(wish, seriesDate), seriesDate }], { calendar });
-}
+import { bookWeek, weekPlanner } from './oneWeek';
+import { familySeries, lockWithLessons } from './records';
 
 export async function listMissedWeeks(ctx: Context, viewer: Viewer) {
   const weeks: Unsent<MissedWeek>[] = [];
@@ -38,14 +29,6 @@ export async function listMissedWeeks(ctx: Context, viewer: Viewer) {
     }
   }
   return whole(weeks);
-}
-
-/** Books a week that the series has passed over. */
-export async function bookWeek(tx: Transaction, viewer: Viewer, wish: SeriesRecord, date: string, shownCost?: number) {
-  const plan = await (await weekPlanner(tx, wish, date))(date);
-  requireShownCost(plan, shownCost);
-  raise(objections[only(plan.dates).outcome]);
-  return announceBooked(tx, viewer, only(await savePlan(tx, plan, wish.id)));
 }
 
 export async function bookMissedWeek(

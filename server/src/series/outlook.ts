@@ -11,6 +11,7 @@ import { SWEEP_BATCH, sweepRows, type Sweep } from '../platform/queue';
 import { dateOf, dayOf, daysAfter } from '../platform/time';
 import { latestDateAnywhere, wallClock } from '../platform/zones';
 import { series } from '../schema';
+import { isSkipped } from '../slots/freeTime';
 import { selectSeries, weeklyCost, type SeriesRecord } from './records';
 
 const WEEKS_FORESEEN = 8;
@@ -34,7 +35,8 @@ function firstShortWeek(running: SeriesRecord[], available: number) {
   });
   let left = available;
   for (const { weekly, due, day } of weeks.sort((a, b) => a.due - b.due)) {
-    if (!weekly.blockedDates.includes(dateOf(day))) left -= weeklyCost(weekly);
+    if (weekly.blockedDates.includes(dateOf(day)) || isSkipped(weekly, day)) continue;
+    left -= weeklyCost(weekly);
     if (left < 0)
       return { weekly, date: dateOf(due), start: wallClock(weekly.timezone).instantAt(day, weekly.startMin) };
   }

@@ -1,17 +1,16 @@
-import { lessonCost, type Series } from '@chalkhour/contract';
+import { lessonCost } from '@chalkhour/contract';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { concerns, hasParent, nameOf, seeingAs, selfAndChildren } from '../accounts/household';
 import { peopleIn, prepareLessons } from '../lessons/records';
-import { mustManage, mustTeachOrManage } from '../lessons/rules';
 import type { Context, Database, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database';
 import type { Unsent, Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
-import { whole } from '../platform/paging';
-import { conflict, found, openActions, type Rules } from '../platform/refusal';
-import { dateOf, dayOf, mondayOf, weekdayOf, weeklyFrom, type Day } from '../platform/time';
+import { found } from '../platform/refusal';
+import { dateOf, dayOf, weeklyFrom, type Day } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { bookings, series, students, tutors } from '../schema';
+import { isSkipped } from '../slots/freeTime';
 
 export const selectSeries = (db: Database) =>
   db
@@ -44,15 +43,6 @@ export function nextStartAfter({ timezone, firstDate, startMin }: SeriesRecord, 
   return clock.instantAt(clock.instantAt(day, startMin) > after ? day : day + 7, startMin);
 }
 
-export const seriesRules: Rules<Series['actions'][number], { weekly: SeriesRecord; viewer: Viewer }> = {
-  end: ({ weekly, viewer }) =>
-    mustTeachOrManage(weekly, viewer) ??
-    (weekly.state === 'ended' ? conflict('series_inactive', 'This weekly series has already ended.') : undefined),
-  resume: ({ weekly, viewer }) =>
-    mustManage(weekly, viewer) ??
-    (weekly.state === 'active' ? conflict('series_active', 'This weekly series is already running.') : undefined),
-};
-
 const findSeries = prepared((db) =>
   selectSeries(db).where(and(eq(series.id, param('id')), concerns(series, param('userId')))),
 );
@@ -73,10 +63,9 @@ export const readWithLessons = async (ctx: Context, viewer: Viewer, id: string) 
 };
 export type SeriesWithLessons = Awaited<ReturnType<typeof readWithLessons>>;
 
-/** A skipped week stays skipped, also when the lesson has since moved to another day of the week. */
 export function alreadyDecided({ weekly, lessons }: SeriesWithLessons, day: Day) {
   if (lessons.some(({ seriesDate }) => seriesDate === dateOf(day))) return 'already_booked';
-  return weekly.skippedDates.some((date) => mondayOf(dayOf(date)) === mondayOf(day)) ? 'skipped' : undefined;
+  return isSkipped(weekly, day) ? 'skipped' : undefined;
 }
 
 /** Locks everyone who pays for any of it, or would if this user took it up. */
@@ -87,34 +76,6 @@ export const lockWithLessons = (tx: Transaction, viewer: Viewer, id: string) =>
     ({ weekly, lessons }) => [weekly.delegatedBy ?? viewer.id, ...[weekly, ...lessons].flatMap(peopleIn)],
   );
 
-export function showSeries({ now }: Context, viewer: Viewer, weekly: SeriesRecord): Unsent<Series> {
-  const {
-    id,
-    studentId,
-    studentName,
-    tutorId,
-    tutorName,
-    payerId,
-    subject,
-    level,
-    startMin,
-    durationMin,
-    location,
-    state,
-    skippedDates,
-  } = weekly;
-  return {
-    ...{ id, studentId, studentName, tutorId, tutorName, payerId },
-    ...{ subject, level, startMin, durationMin, location, state, skippedDates },
-    weekday: weekdayOf(dayOf(weekly.firstDate)),
-    nextStart: nextStartAfter(weekly, now),
-    costCredits: weeklyCost(weekly),
-    active: state === 'active',
-    nextGenerateDate: weekly.nextGenerateDate,
-    actions: openActions(seriesRules, { weekly, viewer }),
-  };
-}
-
 const findOfFamily = prepared((db) =>
   selectSeries(db)
     .where(and(sql`${series.studentId} = any ${selfAndChildren(param('userId'))}`, ne(series.state, 'ended')))
@@ -122,6 +83,3 @@ const findOfFamily = prepared((db) =>
 );
 
 export const familySeries = (ctx: Context, viewer: Viewer) => findOfFamily(ctx, { userId: viewer.id });
-
-export const listSeries = async (ctx: Context, viewer: Viewer) =>
-  whole((await familySeries(ctx, viewer)).map((weekly) => showSeries(ctx, viewer, weekly)));

@@ -16,10 +16,9 @@ import {
   nextStartAfter,
   readSeries,
   readWithLessons,
-  seriesRules,
-  showSeries,
   type SeriesWithLessons,
 } from './records';
+import { seriesRules, showSeries } from './show';
 import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
 
 /** A series that misses every week would only keep its slot from others. */

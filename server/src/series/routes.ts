@@ -1,12 +1,14 @@
 import { bookLesson, quoteLesson } from '../lessons/book';
 import type { Handlers } from '../platform/handlers';
 import { atomic } from '../platform/idempotency';
+import { previewBreak, takeBreak } from './break';
 import { changeSeries, quoteChange } from './change';
 import { endSeries } from './end';
 import { bookMissedWeek, listMissedWeeks } from './missedWeeks';
 import { showOutlook } from './outlook';
-import { listSeries } from './records';
+import { restoreWeek } from './restore';
 import { quoteResume, resumeSeries } from './resume';
+import { listSeries } from './show';
 import { quoteSeries, startSeries } from './start';
 
 export const seriesHandlers = {
@@ -22,5 +24,8 @@ export const seriesHandlers = {
   changeSeries: atomic(changeSeries),
   listMissedWeeks,
   bookMissedWeek: atomic(bookMissedWeek),
+  previewBreak,
+  takeBreak: atomic(takeBreak),
+  restoreWeek: atomic(restoreWeek),
   getOutlook: showOutlook,
 } satisfies Partial<Handlers>;

@@ -21,7 +21,8 @@ const selectCalendars = (which: string) =>
       rate_per_hour as "ratePerHour", blocked_dates as "blockedDates", extra_hours as "extraHours",
       min_notice_hours as "minNoticeHours", gap_min as "gapMin",
       ${spansWhere('tutor_id = user_id and starts_at between $2 and $3')} as lessons,
-      (select coalesce(json_agg(json_build_object('id', id, 'nextDate', next_date, 'startMin', start_min, 'durationMin', duration_min)), '[]')
+      (select coalesce(json_agg(json_build_object(
+         'id', id, 'nextDate', next_date, 'startMin', start_min, 'durationMin', duration_min, 'skippedDates', skipped_dates)), '[]')
        from series where tutor_id = user_id and state = 'active') as reserved
     from tutors where ${which} and status = 'approved' and rate_per_hour is not null`);
 

@@ -1,5 +1,14 @@
 import type { Block, ExtraHours } from '@chalkhour/contract';
-import { dayOf, minuteOf, minutesAfter, MINUTES_PER_DAY, weekdayOf, weeklyFrom, type Day } from '../platform/time';
+import {
+  dayOf,
+  inWeekOf,
+  minuteOf,
+  minutesAfter,
+  MINUTES_PER_DAY,
+  weekdayOf,
+  weeklyFrom,
+  type Day,
+} from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { firstFit, merge, subtract, type Span } from './spans';
 
@@ -7,6 +16,7 @@ export interface WeeklyTime {
   nextDate: string;
   startMin: number;
   durationMin: number;
+  skippedDates?: string[];
 }
 
 /** All that decides when a tutor is free. */
@@ -43,14 +53,25 @@ function openHours({ timezone, blocks, blockedDates, extraHours }: Diary, [first
   return merge(merge(onTheWall).map(([start, end]) => [real(start), real(end)]));
 }
 
-export function weeklySpans(timezone: string, { nextDate, startMin, durationMin }: WeeklyTime, [first, last]: Days) {
-  const clock = wallClock(timezone);
-  const spans: Span[] = [];
-  for (let day = weeklyFrom(dayOf(nextDate), first); day <= last; day += 7) {
-    const start = clock.minuteAt(day, startMin);
-    spans.push([start, start + durationMin]);
+/** A skipped week stays skipped, also when the series has since moved to another day of the week. */
+export const isSkipped = ({ skippedDates = [] }: WeeklyTime, day: Day) =>
+  skippedDates.some((date) => inWeekOf(day, date));
+
+/** The days that a series has yet to book. */
+export function reservedDays(weekly: WeeklyTime, [first, last]: Days) {
+  const days: Day[] = [];
+  for (let day = weeklyFrom(dayOf(weekly.nextDate), first); day <= last; day += 7) {
+    if (!isSkipped(weekly, day)) days.push(day);
   }
-  return spans;
+  return days;
+}
+
+export function weeklySpans(timezone: string, weekly: WeeklyTime, days: Days) {
+  const clock = wallClock(timezone);
+  return reservedDays(weekly, days).map((day): Span => {
+    const start = clock.minuteAt(day, weekly.startMin);
+    return [start, start + weekly.durationMin];
+  });
 }
 
 export const withGap = ([start, end]: Span, gapMin: number): Span => [start - gapMin, end + gapMin];

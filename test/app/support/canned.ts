@@ -108,8 +108,22 @@ export const series: Series = {
   active: true,
   state: 'active',
   nextGenerateDate: '2027-03-02',
-  skippedDates: [],
+  skippedDates: ['2027-02-16', '2027-03-30'],
+  skippedWeeks: [
+    { date: '2027-02-16', start: at('02-16'), costCredits: 40 },
+    { date: '2027-03-30', start: at('03-30'), costCredits: 0 },
+  ],
   actions: ['end'],
+};
+
+const holiday: Output<'previewBreak'> = {
+  lessons: [
+    { ...maths, start: at('02-02'), outcome: 'too_near' },
+    { ...maths, start: at('02-09'), outcome: 'cancelled' },
+    { ...maths, start: at('02-16'), outcome: 'skipped' },
+    { ...maths, start: at('02-17'), outcome: 'not_managed' },
+  ],
+  credits: 40,
 };
 
 export const lesson: Booking = {
@@ -404,6 +418,9 @@ export const canned: { [Name in RouteName]: Output<Name> | ((input: Parsed<Name>
   changeSeries: series,
   listMissedWeeks: page(),
   bookMissedWeek: lesson,
+  previewBreak: holiday,
+  takeBreak: holiday,
+  restoreWeek: series,
   getOutlook: { weeklyCredits: 40, topUpBy: { date: '2027-02-22', start: at('03-23'), seriesId: series.id } },
 
   listThreads: page(thread),

@@ -191,6 +191,27 @@ test('a week is skipped, the weekly time changed, and the series ended', async (
   expect(await liveStarts(parent)).not.toContain('02-18T16:00');
 });
 
+test('a holiday is called off in one go, and one of its weeks brought back', async ({ agency, phoneOf }) => {
+  const { parent } = await booked(agency, { repeatWeekly: true });
+  const phone = await phoneOf(parent);
+  await phone.tab('Schedule');
+  await phone.tap('Take a break');
+  await phone.tap('Monday 15 February', 'checkbox');
+  await phone.sees('No lessons fall on these days.');
+  await phone.tap('Later month');
+  await phone.tap('Sunday 7 March', 'checkbox');
+  await phone.sees('Wed 3 Mar, 17:00', 'Free, and releases 80 credits.');
+  await phone.tap('Call off 3 lessons');
+  await phone.sees('Break planned');
+  expect(await liveStarts(parent)).toEqual(['02-03T17:00', '02-10T17:00']);
+
+  await phone.tap('Weekly slots');
+  await phone.tap('Book for 40 credits: Wed 17 Feb');
+  await phone.seesNo('Wed 17 Feb');
+  await agency.advanceTo('2027-02-15T20:00:00Z');
+  expect(await liveStarts(parent)).toEqual(['02-17T17:00', '03-10T17:00']);
+});
+
 test('when credits run out, Home warns, a push says so, and a top-up offers the missed week', async ({
   agency,
   phoneOf,

@@ -57,6 +57,13 @@ export const tours = {
       stop('confirm-weekly', `confirm?${booking}&repeatWeekly=true`),
       stop('schedule', 'schedule'),
       stop('weekly', 'weekly'),
+      {
+        name: 'break',
+        path: 'break',
+        async act(phone) {
+          for (const day of ['Tuesday 2 February', 'Sunday 21 February']) await phone.tap(day, 'checkbox');
+        },
+      },
       stop('resume', `weekly/${canned.series.id}`),
       stop('lesson', `lesson/${lesson.id}`),
       stop('lesson-cancel', `lesson/${lesson.id}`, /^Cancel lesson/),

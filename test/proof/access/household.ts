@@ -27,6 +27,7 @@ async function settleIn(agency) {
     // Its fourth week, 3 March, is missed for credits.
     coming: await book('2027-02-10T17:00:00Z', { repeatWeekly: true }),
   };
+  await parent.api.takeBreak({ from: '2027-03-22', to: '2027-03-28' });
   await agency.grant(parent, 555_555 + 40);
   await book('2027-02-09T10:00:00Z', { student: sibling, location: 'Library' });
   await agency.book(strangerStudent, { tutor: strangerTutor, start: '2027-02-09T10:00:00Z' });

@@ -28,6 +28,8 @@ const onThread = (fields?) => on('noted', fields, 'threadId');
 const booking = ({ child, tutor }) => lessonRequest(child, { tutor, start });
 const onceAndWeekly = [...by(parents, booking), ...by(parents, (home) => ({ ...booking(home), repeatWeekly: true }))];
 const seriesChange = by(parents, onSeries('coming', { from: '2027-02-10T17:00:00Z', start }));
+const away = { from: '2027-02-09', to: '2027-03-14' };
+const halfTerm = [...by(parents, ({ child }) => ({ ...away, studentId: child.id })), ...own(away)];
 const newLogin = { email: 'new@example.com', password };
 
 /** For every route, valid requests about the household, and who may make them. */
@@ -130,6 +132,9 @@ export const requests = {
   changeSeries: seriesChange,
   listMissedWeeks: own(),
   bookMissedWeek: by(parents, onSeries('coming', { date: '2027-03-03' })),
+  previewBreak: halfTerm,
+  takeBreak: halfTerm,
+  restoreWeek: by(parents, onSeries('coming', { date: '2027-03-24' })),
 
   listThreads: own(),
   getThread: by(circle, onThread()),

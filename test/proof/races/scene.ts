@@ -38,6 +38,7 @@ export async function setScene(cluster) {
     // Its fourth week, 3 March, is missed for credits, and its fifth falls due today.
     weekly: await forChild('2027-02-10T17:00:00Z', { repeatWeekly: true }),
   };
+  await parent.api.takeBreak({ from: '2027-03-22', to: '2027-03-28' });
   await cluster.grant(parent, 40);
 
   await cluster.setClock('2027-02-08T09:00:00Z');

@@ -10,7 +10,7 @@ test.concurrent.for(agencies)('a year of random steps goes as the model predicts
   const answers = tally(await simulate(agency, year, name));
 
   // A run in which nothing was ever allowed, or nothing refused, would agree with the model and show little.
-  const allowed = ['book', 'buy', 'cancel', 'mark', 'move', 'link', 'unlink', 'endSeries', 'dailyJob'];
+  const allowed = ['book', 'buy', 'cancel', 'mark', 'move', 'link', 'unlink', 'endSeries', 'takeBreak', 'dailyJob'];
   const refused = ['book slot_taken', 'book credits_short', 'book not_allowed'];
   expect(Object.keys(answers)).toEqual(expect.arrayContaining([...allowed.map((step) => `${step} ok`), ...refused]));
 

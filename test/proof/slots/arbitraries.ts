@@ -60,7 +60,15 @@ export const diariesAround = ({ day, zone }) =>
         .tuple(quarters((day - 2) * DAY, (day + 2) * DAY), durationMin)
         .map(([start, length]) => [start, start + length]),
     ),
-    reserved: upTo(3, fc.record({ nextDate: dateNear(day, 15, 8), startMin: quarters(0, DAY - 15), durationMin })),
+    reserved: upTo(
+      3,
+      fc.record({
+        nextDate: dateNear(day, 15, 8),
+        startMin: quarters(0, DAY - 15),
+        durationMin,
+        skippedDates: upTo(1, dateNear(day, 8, 8)),
+      }),
+    ),
   });
 
 export function preferencesAround({ day, zone }) {

@@ -42,6 +42,9 @@ function minutesWithin(zone: string, hoursOfDay, from: number, until: number) {
   return minutes;
 }
 
+// 1970 began on a Thursday.
+const weekAt = (wall: number) => Math.floor((wall / DAY + 3) / 7);
+
 /** A tutor's hours, less lessons, the weeks that series reserve and the gap around both. */
 export function freeMinutes(diary, from: number, until: number) {
   const { timezone, lessons, reserved, gapMin } = diary;
@@ -49,9 +52,9 @@ export function freeMinutes(diary, from: number, until: number) {
   const take = (start: number, end: number) => minutes.mark(start - gapMin, end + gapMin, 0);
 
   for (const [start, end] of lessons) take(start, end);
-  for (const { nextDate, startMin, durationMin } of reserved) {
+  for (const { nextDate, startMin, durationMin, skippedDates = [] } of reserved) {
     for (let wall = minutesOf(nextDate) + startMin; wall < until + DAY; wall += 7 * DAY) {
-      if (wall < from - DAY) continue;
+      if (wall < from - DAY || skippedDates.some((date) => weekAt(minutesOf(date)) === weekAt(wall))) continue;
       const start = instantAt(timezone, wall);
       take(start, start + durationMin);
     }

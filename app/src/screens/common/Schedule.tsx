@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { AgendaRow, Button, EmptyState, IconButton, ListScreen, Segmented, useChildFilter } from '@/components';
 import { openTab, useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
+import { useChildren } from '@/store/useChildren';
 import { useLessons } from '@/store/useLessons';
-import { useKnown } from '@/store/useRead';
+import { NoLessons } from './lesson/NoLessons';
 
 const whenOptions = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -20,9 +21,7 @@ export function Schedule() {
   return (
     <ListScreen
       title="Schedule"
-      actions={
-        !isTutor && <IconButton label="Weekly slots" icon="repeat" onPress={() => stack.navigate('WeeklySlots')} />
-      }
+      actions={!isTutor && <FamilyActions />}
       list={lessons}
       row={(lesson, previous) => <AgendaRow lesson={lesson} previous={previous} />}
       empty={
@@ -51,11 +50,17 @@ export function Schedule() {
   );
 }
 
-export function NoLessons() {
-  const hadLessons = !!useKnown('listBookings', { when: 'past' }).data?.items.length;
+function FamilyActions() {
+  const stack = useStack();
+  const me = useMe();
+  const children = useChildren();
+  const booksForAnyone = (me.role === 'parent' ? children : [me]).some(({ whyNotBook }) => !whyNotBook);
   return (
-    <EmptyState icon="calendar-outline" title={hadLessons ? 'Nothing coming up' : 'No lessons yet – Find a tutor'}>
-      <Button label="Find a tutor" onPress={() => openTab('FindTutor')} />
-    </EmptyState>
+    <>
+      {booksForAnyone && (
+        <IconButton label="Take a break" icon="airplane-outline" onPress={() => stack.navigate('TakeBreak')} />
+      )}
+      <IconButton label="Weekly slots" icon="repeat" onPress={() => stack.navigate('WeeklySlots')} />
+    </>
   );
 }

@@ -16,7 +16,7 @@ import { openTab, useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
 import { useRead } from '@/store/useRead';
 import { HomeScreen } from '../common/HomeScreen';
-import { NoLessons } from '../common/Schedule';
+import { NoLessons } from '../common/lesson/NoLessons';
 import { useMoneyAlerts } from './balance/useMoneyAlerts';
 import { QuickTiles } from './home/QuickTiles';
 

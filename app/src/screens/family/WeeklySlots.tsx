@@ -4,7 +4,6 @@ import {
   Button,
   Card,
   EmptyState,
-  Hint,
   Person,
   Row,
   Screen,
@@ -19,6 +18,7 @@ import { credits, dotted, placeName } from '@/lib/words';
 import { openTab, useStack } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
 import { EndSeriesSheet } from '../common/lesson/EndSeriesSheet';
+import { SkippedWeeks } from './booking/SkippedWeeks';
 import { WaitRow } from './booking/WaitingList';
 
 const stateWords: Record<Series['state'], string> = {
@@ -29,6 +29,7 @@ const stateWords: Record<Series['state'], string> = {
 };
 
 export function WeeklySlots() {
+  const stack = useStack();
   const series = useRead('listSeries', {});
   const waits = useRead('listWaits', {});
   return (
@@ -37,7 +38,12 @@ export function WeeklySlots() {
         <SeriesCard key={each.id} series={each} />
       ))}
       {series.data?.items.some(({ active, actions }) => active && actions.includes('end')) && (
-        <Hint>Going away? Skip a week from its lesson in Schedule once it is booked, up to four weeks ahead.</Hint>
+        <Button
+          look="outline"
+          icon="airplane-outline"
+          label="Take a break"
+          onPress={() => stack.navigate('TakeBreak')}
+        />
       )}
       {series.data?.items.length === 0 && (
         <EmptyState
@@ -75,6 +81,7 @@ function SeriesCard({ series }: { series: Series }) {
         <Badge tone={series.active ? 'green' : 'amber'} label={stateWords[series.state]} />
         <Text kind="detail">{dotted(`${series.durationMin} min`, `${credits(series.costCredits)} a week`)}</Text>
       </Row>
+      <SkippedWeeks series={series} />
       {actions.length > 0 && (
         <Split>
           {actions.includes('resume') && (

@@ -47,7 +47,7 @@ export function obstaclesTo(world, wanted, { replacing = [], alongside = [], wai
     lessons: spansOf((lesson) => lesson.tutor === tutor),
     reserved: world.series
       .filter((other) => other.tutor === tutor && other.state === 'active' && other !== series)
-      .map((other) => ({ ...other, nextDate: dateOf(other.nextDay) })),
+      .map((other) => ({ ...other, nextDate: dateOf(other.nextDay), skippedDates: other.skippedDays.map(dateOf) })),
   };
   const freed = costOf(replacing.filter((lesson) => lesson.payer === payer));
 

@@ -1,14 +1,25 @@
 import { times } from '../../support/size';
-import { DAY, dayAt, instantAt, wallAt, weekdayOf } from '../../support/wallTime';
+import { dateOf, DAY, dayAt, instantAt, wallAt, weekdayOf } from '../../support/wallTime';
 import { hold, releaseAll } from './lessons';
 import { beyondHorizon, isOnBlockedDate, obstaclesTo, priceOf, termsFor } from './obstacles';
-import { isFreeToCancel, isLive, reasonsIn, refuseIf, requireManager, requireManagerOrTutor } from './world';
+import {
+  costOf,
+  isFreeToCancel,
+  isLive,
+  managersOf,
+  reasonsIn,
+  refuseIf,
+  requireManager,
+  requireManagerOrTutor,
+} from './world';
 
 const zoneOf = ({ tutor }) => tutor.diary.timezone;
 export const startOn = (series, day: number) => instantAt(zoneOf(series), day * DAY + series.startMin);
 
 const mondayOf = (day: number) => day - weekdayOf(day);
 const isSkipped = (series, day: number) => series.skippedDays.some((skipped) => mondayOf(skipped) === mondayOf(day));
+const unskip = (series, day: number) =>
+  void (series.skippedDays = series.skippedDays.filter((skipped) => mondayOf(skipped) !== mondayOf(day)));
 
 const isClear = ({ obstacles }) => reasonsIn(obstacles).length === 0;
 const lacksOnlyCredits = ({ obstacles }) => reasonsIn(obstacles).join() === 'credits_short';
@@ -92,6 +103,7 @@ export function change(world, user, series, from: number, start: number) {
   );
   const { weeks, begin } = open(world, series, termsFor(user, series), start, { replacing });
   begin({ ...weeks[0].obstacles, ...beyondHorizon(world, start) });
+  unskip(series, series.firstDay);
 }
 
 export function resume(world, user, series) {
@@ -125,6 +137,40 @@ export function bookMissedWeek(world, user, series, day: number) {
   refuseIf({ ...obstaclesTo(world, wanted), not_missed: wanted.start <= world.now });
   Object.assign(series, { misses: 0, shortDays: series.shortDays.filter((short) => short !== day) });
   return hold(world, { ...wanted, series });
+}
+
+/** For the student of a series, from one instant until another. */
+export function takeBreak(world, user, { student, tutor }, from: number, until: number, wholeFamily: boolean) {
+  if (!wholeFamily || user === tutor) requireManager(user, { student, tutor });
+  const theirs = (each) => (wholeFamily || each.student === student) && managersOf(each.student).includes(user);
+  const falls = (start: number) => from <= start && start < until && isFreeToCancel(world, { start });
+
+  const lessons = world.lessons.filter((lesson) => isLive(lesson) && theirs(lesson) && falls(lesson.start));
+  for (const lesson of lessons) lesson.series?.skippedDays.push(lesson.day);
+  releaseAll(world, (lesson) => lessons.includes(lesson));
+  for (const series of world.series.filter((each) => each.state === 'active' && theirs(each))) {
+    const days = times(60, (week) => series.nextDay + 7 * week);
+    series.skippedDays.push(...days.filter((day) => falls(startOn(series, day))));
+  }
+  return { credits: costOf(lessons) };
+}
+
+export function restoreWeek(world, user, series, day: number) {
+  requireManager(user, series);
+  const start = startOn(series, day);
+  const onOffer =
+    series.state === 'active' &&
+    isSkipped({ skippedDays: series.skippedDays.filter((skipped) => skipped >= series.firstDay) }, day) &&
+    weekdayOf(day) === weekdayOf(series.firstDay) &&
+    !series.tutor.diary.blockedDates.includes(dateOf(day)) &&
+    isFreeToCancel(world, { start });
+  refuseIf({ not_skipped: !onOffer });
+
+  const { wanted, obstacles } = weigh(world, { ...termsFor(user, series), series, day, start });
+  const passedOver = day < series.nextDay;
+  refuseIf({ ...obstacles, skipped: false, ...(!passedOver && { credits_short: false, over_limit: false }) });
+  unskip(series, day);
+  if (passedOver) hold(world, wanted);
 }
 
 function decideNextWeek(world, series) {

@@ -51,6 +51,14 @@ export function LessonActions({ lesson }: { lesson: Booking }) {
             onPress={() => sheet.open('skip')}
           />
         )}
+        {can('skip') && !isTutor && (
+          <ListRow
+            icon="airplane-outline"
+            title="Take a break"
+            detail="Skip several weeks, or later ones"
+            onPress={() => stack.navigate('TakeBreak', { studentId: lesson.studentId })}
+          />
+        )}
         {can('report') && <ListRow icon="flag-outline" title="Report a problem" onPress={() => sheet.open('report')} />}
         {can('cancel') && (
           <ListRow
