@@ -29,7 +29,7 @@ export { tutorStatuses } from './tutors';
 export type { Availability, Block, ExtraHours, Pupil, Tutor, TutorProfile } from './tutors';
 export * as values from './values';
 export { isOnline, lessonCost } from './values';
-export { counted, currencyDecimals, formatMoney } from './wording';
+export * from './wording';
 
 export const routes = {
   ...accountRoutes,

@@ -1,8 +1,8 @@
+import { spellReference } from '@chalkhour/contract';
 import { createAdministrator } from '../../server/src/office/access/administrators';
 import { contextOf } from '../../server/src/platform/context';
 import { only, transact } from '../../server/src/platform/database';
 import { matchTransfers } from '../../server/src/transfers/match';
-import { spellReference } from '../../server/src/transfers/references';
 import { importStatement, uploadStatement } from '../../server/src/transfers/statements';
 import { logins, testPassword } from '../logins';
 import type { DevServer } from '../server/devServer';

@@ -3,42 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { daysAfter, daysIn, longDay, monthName, shortWeekday, weekdays, written, type DayRange } from '@/lib/time';
 import { useToday } from '@/store/today';
 import { target, themed } from '@/theme';
-import { IconButton } from './Button';
-import { Grid, Row } from './Layout';
+import { Grid } from './Layout';
+import { Pager } from './Pager';
 import { Tap } from './Tap';
 import { Text } from './Text';
-
-interface PagerProps {
-  title: string;
-  unit: string;
-  onEarlier: (() => void) | false;
-  onLater: (() => void) | false;
-}
-
-export function Pager({ title, unit, onEarlier, onLater }: PagerProps) {
-  const styles = useStyles();
-  return (
-    <Row gap={0} style={styles.pager}>
-      <Text kind="strong" fill aria-live="polite">
-        {title}
-      </Text>
-      <IconButton
-        bare
-        label={`Earlier ${unit}`}
-        icon="chevron-back"
-        disabled={!onEarlier}
-        onPress={() => onEarlier && onEarlier()}
-      />
-      <IconButton
-        bare
-        label={`Later ${unit}`}
-        icon="chevron-forward"
-        disabled={!onLater}
-        onPress={() => onLater && onLater()}
-      />
-    </Row>
-  );
-}
 
 interface Props {
   value?: DayRange;
@@ -109,7 +77,6 @@ export function Calendar({ value, daysAhead, onChange }: Props) {
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    pager: { marginRight: -12 },
     // Wide enough for seven full targets on the smallest phone, and tall enough for any month.
     month: { marginHorizontal: -15, minHeight: 6 * (target + 2) + 24 },
     weekday: { paddingBottom: 6 },

@@ -1,38 +1,42 @@
+import type { Read } from '@/store/useRead';
 import type { WriteState } from '@/store/useWrite';
-import { Button, TextButton } from './Button';
+import { TextButton } from './Button';
+import { Loaded } from './ReadStates';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { WriteButton } from './WriteButton';
 
 interface Props extends Omit<SheetProps, 'footer' | 'detail'> {
-  /** What will happen, with any cost. */
-  consequence: string;
+  /** What will happen, with any cost. Without it there is nothing to confirm. */
+  consequence: string | undefined;
+  /** Where only the server can say what will happen. */
+  preview?: Read;
   confirm: string;
   keep?: string;
   write: WriteState;
   onConfirm(): void;
 }
 
-export function ConfirmSheet({ consequence, confirm, keep = 'Go back', write, onConfirm, ...sheet }: Props) {
+export function ConfirmSheet(props: Props) {
+  const { consequence, preview, confirm, keep = 'Go back', write, onConfirm, children, ...sheet } = props;
   const footer = (
     <>
-      <WriteButton look="danger" label={confirm} write={write} onPress={write.unanswered ? write.retry : onConfirm} />
+      <WriteButton
+        look="danger"
+        label={confirm}
+        incomplete={!consequence}
+        write={write}
+        onPress={write.unanswered ? write.retry : onConfirm}
+      />
       <TextButton label={keep} onPress={sheet.onClose} />
     </>
   );
   return (
     <Sheet {...sheet} footer={footer}>
-      <Text>{consequence}</Text>
+      <Loaded reads={preview ? [preview] : []} rows={1}>
+        {!!consequence && <Text>{consequence}</Text>}
+        {children}
+      </Loaded>
     </Sheet>
-  );
-}
-
-/** The two answers to "Discard what you typed?". */
-export function DiscardChoice({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }) {
-  return (
-    <>
-      <Button look="main" label="Keep editing" onPress={onKeep} />
-      <TextButton colour="red" label="Discard changes" onPress={onDiscard} />
-    </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import type { WriteState } from '@/store/useWrite';
-import { DiscardChoice } from './ConfirmSheet';
+import { DiscardChoice } from './DiscardChoice';
 import { Sheet, type SheetProps } from './Sheet';
 import { WriteButton } from './WriteButton';
 

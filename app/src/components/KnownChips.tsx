@@ -1,3 +1,4 @@
+import { terms } from '@chalkhour/contract';
 import { useWindowDimensions } from 'react-native';
 import { shortWeekday, weekdays } from '@/lib/time';
 import { useRead } from '@/store/useRead';
@@ -21,4 +22,19 @@ export function WeekdayChips({ except, ...field }: ControlProps<number[]> & { la
   return (
     <MultiChips columns={fitInOneLine ? offered.length : 4} options={optionsOf(offered, shortWeekday)} {...field} />
   );
+}
+
+const { shortestLessonMin, longestLessonMin, slotStepMin } = terms;
+const durations = Array.from(
+  { length: (longestLessonMin - shortestLessonMin) / slotStepMin + 1 },
+  (_, index) => shortestLessonMin + index * slotStepMin,
+);
+
+export function DurationChips(props: {
+  scroll?: boolean;
+  hint?: string;
+  value: number;
+  onChange(minutes: number): void;
+}) {
+  return <Chips label="Lesson length" options={optionsOf(durations, (minutes) => `${minutes} min`)} {...props} />;
 }

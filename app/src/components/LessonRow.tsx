@@ -1,7 +1,7 @@
-import type { Booking } from '@chalkhour/contract';
+import { placeName, type Booking } from '@chalkhour/contract';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dayOf, daysBetween, dayAndMonth, longDay, relativeDay, time, written } from '@/lib/time';
-import { capitalised, dotted, firstName, placeName, shortName } from '@/lib/words';
+import { capitalised, dotted, firstName, shortName } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
 import { useToday } from '@/store/today';

@@ -1,6 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, gutter, largeText, themed } from '@/theme';
 import { IconButton } from './Button';
@@ -48,19 +57,50 @@ export function Sheet({ title, detail, footer, onClose, children }: SheetProps) 
             </Text>
             <IconButton bare label="Close" icon="close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Contents footer={footer}>
             {!!detail && <Text kind="lead">{detail}</Text>}
             {children}
-            {largeText && footer}
-          </ScrollView>
-          {!largeText && footer && (
-            <Column gap={4} style={styles.footer}>
-              {footer}
-            </Column>
-          )}
+          </Contents>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** The footer stays in view, but for large text, where it would leave no room and so scrolls with the rest. */
+function Contents({ footer, children }: Pick<SheetProps, 'footer' | 'children'>) {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const footerHeight = useRef(Infinity);
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  const scrolls = needed > room + 1;
+
+  // A failure appears above the button, and would push it out of sight.
+  function followFooter({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > footerHeight.current) scroller.current?.scrollToEnd();
+    footerHeight.current = layout.height;
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        tabIndex={scrolls ? 0 : undefined}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setNeeded(height)}
+      >
+        {children}
+        {largeText && footer && <Column onLayout={followFooter}>{footer}</Column>}
+      </ScrollView>
+      {!largeText && footer && (
+        <Column gap={4} style={[styles.footer, scrolls && styles.ruled]}>
+          {footer}
+        </Column>
+      )}
+    </>
   );
 }
 
@@ -86,6 +126,14 @@ const useStyles = themed((palette) =>
     },
     header: { paddingLeft: gutter, paddingRight: 10, paddingTop: 12, paddingBottom: 4 },
     content: { paddingHorizontal: gutter, paddingBottom: 8, gap: 14 },
-    footer: { paddingHorizontal: gutter, paddingTop: 8, paddingBottom: 4 },
+    footer: {
+      paddingHorizontal: gutter,
+      paddingTop: 7,
+      paddingBottom: 4,
+      borderTopWidth: 1,
+      borderColor: palette.page,
+    },
+    // Shows that there is more above it to scroll to.
+    ruled: { borderColor: palette.line },
   }),
 );

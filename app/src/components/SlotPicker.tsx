@@ -5,10 +5,10 @@ import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';
 import { largeText } from '@/theme';
 import { Banner } from './Banner';
-import { Pager } from './Calendar';
 import { Chip } from './Chips';
 import { DayStrip } from './DayStrip';
 import { Column, Grid } from './Layout';
+import { Pager } from './Pager';
 import { Loaded } from './ReadStates';
 
 type Wanted = Pick<Input<'listSlots'>, 'id' | 'durationMin' | 'studentId' | 'moving'>;

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { inFours } from './words';
 
 const digits = (text: string) => text.replace(/\D/g, '');
 
@@ -23,7 +22,10 @@ export const cardSchema = z.object({
 });
 export type Card = z.output<typeof cardSchema>;
 
-export const tidyCardNumber = (typed: string) => inFours(digits(typed).slice(0, 19), ' ');
+export const tidyCardNumber = (typed: string) =>
+  digits(typed)
+    .slice(0, 19)
+    .replace(/\d{4}(?=\d)/g, '$& ');
 
 /** Takes "829", "8/29" and an autofilled "08/2029" alike. */
 export function tidyExpiry(typed: string) {

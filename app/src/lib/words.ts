@@ -1,10 +1,9 @@
-import { counted, isOnline, type Pupil } from '@chalkhour/contract';
+import { counted, type Pupil } from '@chalkhour/contract';
 import { relativeDay } from './time';
 
 export const credits = (count: number) => counted(count, 'credit');
 export const signed = (amount: number) => (amount > 0 ? `+${amount}` : String(amount).replace('-', '−'));
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
-export const placeName = (location: string) => (isOnline(location) ? 'Online' : location);
 export const firstName = (name: string) => name.split(/\s/)[0] ?? name;
 
 /** Joins the parts that are there with a middle dot. */
@@ -27,6 +26,3 @@ export function shortName(name: string) {
   const [, last] = Array.from(initials(name));
   return last && name !== firstName(name) ? `${firstName(name)} ${last}.` : name;
 }
-
-/** Splits a card number or a reference into fours, which are easier to read and retype. */
-export const inFours = (text: string, separator: string) => text.match(/[^\s-]{1,4}/g)?.join(separator) ?? '';

@@ -1,4 +1,4 @@
-import type { Input, NoticeTarget } from '@chalkhour/contract';
+import type { Input, NoticeTarget, Suggestion } from '@chalkhour/contract';
 import {
   createNavigationContainerRef,
   StackActions,
@@ -62,6 +62,8 @@ export type StackParams = {
   Student: ById;
   NoteEditor: ById & { studentId: string };
 };
+
+export const againParams = ({ tutorName, studentName, ...lesson }: Suggestion) => ({ ...lesson, again: true });
 
 export interface ScreenProps<Name extends keyof StackParams> {
   route: RouteProp<StackParams, Name>;

@@ -1,4 +1,4 @@
-import { formatMoney } from '@chalkhour/contract';
+import { entryNames, formatMoney } from '@chalkhour/contract';
 import { eq, sql } from 'drizzle-orm';
 import { say, spell } from '../notices/phrases';
 import type { Context } from '../platform/context';
@@ -7,7 +7,7 @@ import { instantParam, only, param, prepared, subquery } from '../platform/datab
 import type { Caller } from '../platform/handlers';
 import { wallClock } from '../platform/zones';
 import { ledger, wallets } from '../schema';
-import { entryNames, inHistory, selectHistory } from '../wallet/history';
+import { inHistory, selectHistory } from '../wallet/history';
 
 const sinceOpening = sql`${ledger.createdAt} >= ${instantParam('from')}`;
 

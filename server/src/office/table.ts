@@ -1,7 +1,8 @@
 import { accountRoutes } from './access/account';
 import { auditPage } from './audit/log';
 import { lessonRoutes } from './lessons/actions';
-import { problemsPage, unmarkedPage } from './lessons/queues';
+import { problemsPage } from './lessons/problems';
+import { unmarkedPage } from './lessons/unmarked';
 import { mailRoutes } from './mail/failingMail';
 import { purchaseRoutes } from './payments/purchase';
 import { purchasesPage } from './payments/purchaseList';

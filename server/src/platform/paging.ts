@@ -10,12 +10,17 @@ export const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
 export const whole = <Item>(items: Item[]) => ({ items, next: null });
 
-export function toPage<Row, Item>(rows: Row[], position: (row: Row) => unknown, show: (row: Row) => Item) {
+export function pageOf<Row>(rows: Row[], position: (row: Row) => unknown) {
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(show),
+    items: rows.slice(0, PAGE_SIZE),
     next: last === undefined ? null : Buffer.from(JSON.stringify(position(last))).toString('base64url'),
   };
+}
+
+export function toPage<Row, Item>(rows: Row[], position: (row: Row) => unknown, show: (row: Row) => Item) {
+  const { items, next } = pageOf(rows, position);
+  return { items: items.map(show), next };
 }
 
 export function readCursor<Position>(cursor: string | undefined, position: z.ZodType<Position>) {

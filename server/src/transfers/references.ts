@@ -1,8 +1,5 @@
 import { REFERENCE_LENGTH } from '../purchases/buy';
 
-/** "K7M4-QX9T", as the payer saw it. */
-export const spellReference = (paymentRef: string) => `${paymentRef.slice(0, 4)}-${paymentRef.slice(4)}`;
-
 /** Whatever in a text could be a reference: whole words that come to its length, case, spaces and hyphens apart. */
 export function possibleReferences(text: string) {
   const found = new Set<string>();

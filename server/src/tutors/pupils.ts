@@ -5,7 +5,7 @@ import { parentsOf, seeingAs } from '../accounts/household';
 import type { Context, Database } from '../platform/context';
 import { param, prepared, subquery } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
-import { NIL_ID, PAGE_PROBE, readCursor, toPage } from '../platform/paging';
+import { NIL_ID, PAGE_PROBE, pageOf, readCursor } from '../platform/paging';
 import { found } from '../platform/refusal';
 import { bookings, students, threads, users, type Lesson } from '../schema';
 
@@ -44,11 +44,7 @@ const position = z.tuple([values.text(limits.name), values.id]);
 export async function listPupils(ctx: Context, tutor: Viewer, { cursor }: Parsed<'listPupils'>) {
   const [afterName, afterId] = readCursor(cursor, position) ?? ['', NIL_ID];
   const rows = await findPupils(ctx, { tutorId: seeingAs(tutor), now: ctx.now, afterName, afterId });
-  return toPage(
-    rows,
-    ({ name, id }) => [name, id],
-    (pupil) => pupil,
-  );
+  return pageOf(rows, ({ name, id }) => [name, id]);
 }
 
 export const showPupil = async (ctx: Context, tutor: Viewer, { id }: Parsed<'getPupil'>) =>

@@ -9,14 +9,6 @@ import { lookedUp, oneRow } from '../platform/packed';
 import { cursorTime, PAGE_PROBE, readCursor, toPage } from '../platform/paging';
 import { bookings, ledger, purchases } from '../schema';
 
-export const entryNames = {
-  purchase: 'Purchase',
-  bonus: 'Bonus credits',
-  charge: 'Lesson charge',
-  refund: 'Refund',
-  adjustment: 'Adjustment',
-};
-
 const position = z.tuple([cursorTime, z.int()]);
 
 const { id, amount, createdAt, bookingId, purchaseId, reason } = ledger;

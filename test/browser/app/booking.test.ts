@@ -197,10 +197,13 @@ test('a holiday is called off in one go, and one of its weeks brought back', asy
   await phone.tab('Schedule');
   await phone.tap('Take a break');
   await phone.tap('Monday 15 February', 'checkbox');
-  await phone.sees('No lessons fall on these days.');
+  await phone.tap('Review Mon 15 Feb');
+  await phone.sees('There is nothing to call off on these days.');
+  await phone.tap('Change the dates');
   await phone.tap('Later month');
   await phone.tap('Sunday 7 March', 'checkbox');
-  await phone.sees('Wed 3 Mar, 17:00', 'Free, and releases 80 credits.');
+  await phone.tap('Review 15 Feb – 7 Mar');
+  await phone.sees('Wed 3 Mar, 17:00', 'This costs nothing, and releases 80 credits.');
   await phone.tap('Call off 3 lessons');
   await phone.sees('Break planned');
   expect(await liveStarts(parent)).toEqual(['02-03T17:00', '02-10T17:00']);

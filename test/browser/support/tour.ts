@@ -57,11 +57,14 @@ export const tours = {
       stop('confirm-weekly', `confirm?${booking}&repeatWeekly=true`),
       stop('schedule', 'schedule'),
       stop('weekly', 'weekly'),
+      stop('end-series', 'weekly', 'End series'),
+      stop('break', 'break'),
       {
-        name: 'break',
+        name: 'break-review',
         path: 'break',
         async act(phone) {
           for (const day of ['Tuesday 2 February', 'Sunday 21 February']) await phone.tap(day, 'checkbox');
+          await phone.tap(/^Review/);
         },
       },
       stop('resume', `weekly/${canned.series.id}`),
@@ -79,6 +82,7 @@ export const tours = {
       stop('purchases', 'purchases'),
       stop('receipt', `purchase/${canned.purchase.id}`),
       stop('transfer', `purchase/${canned.transfer.id}`),
+      stop('abandon', `purchase/${canned.transfer.id}`, /^Abandon/),
       stop('children', 'children'),
       stop('link-child', 'children', 'Link child'),
       stop('add-child', 'children', /^Add a child/),
@@ -95,6 +99,7 @@ export const tours = {
       stop('email', 'settings', /^Change email/),
       stop('password', 'settings', 'Change password'),
       stop('calendar', 'settings/calendar'),
+      stop('calendar-off', 'settings/calendar', 'Turn off feed'),
       stop('delete', 'settings/delete'),
     ],
   },

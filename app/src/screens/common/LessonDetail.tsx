@@ -1,8 +1,8 @@
-import { isOnline, type Booking } from '@chalkhour/contract';
+import { isOnline, placeName, type Booking } from '@chalkhour/contract';
 import { Badge, Button, Card, Column, ListRow, Row, RowGroup, Screen, statusBadges, Text } from '@/components';
 import { openWebLink } from '@/lib/links';
 import { dayAndMonth, daysBetween, longDay, relativeDay, timeSpan } from '@/lib/time';
-import { capitalised, credits, placeName } from '@/lib/words';
+import { capitalised, credits } from '@/lib/words';
 import { useStack, type ScreenProps } from '@/navigation/routes';
 import { useMe } from '@/store/session';
 import { useToday } from '@/store/today';

@@ -1,14 +1,12 @@
-import { counted, type Suggestion } from '@chalkhour/contract';
+import { counted, placeName } from '@chalkhour/contract';
 import { Card, Chips, Person, Text, TextButton } from '@/components';
 import { shortDay, timeSpan, weekdayOf } from '@/lib/time';
-import { dotted, firstName, placeName } from '@/lib/words';
-import { openTab, useStack, type ScreenProps } from '@/navigation/routes';
+import { dotted, firstName } from '@/lib/words';
+import { againParams, openTab, useStack, type ScreenProps } from '@/navigation/routes';
 import { useChildren } from '@/store/useChildren';
 import { useKnown, useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
 import { lessonsIn, QuoteScreen } from './booking/QuoteScreen';
-
-export const againParams = ({ tutorName, studentName, ...lesson }: Suggestion) => ({ ...lesson, again: true });
 
 export function ConfirmBooking({ route }: ScreenProps<'ConfirmBooking'>) {
   const stack = useStack();

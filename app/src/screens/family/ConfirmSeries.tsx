@@ -1,7 +1,7 @@
-import { counted } from '@chalkhour/contract';
+import { counted, placeName } from '@chalkhour/contract';
 import { Card, Hint, Person, Text, useLessonTitle } from '@/components';
 import { shortDay, timeSpan, weekdayOf } from '@/lib/time';
-import { dotted, placeName } from '@/lib/words';
+import { dotted } from '@/lib/words';
 import { openTab, type ScreenProps } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';

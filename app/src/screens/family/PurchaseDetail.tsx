@@ -1,4 +1,4 @@
-import { formatMoney, terms, type Agency, type CreditPackage, type Purchase } from '@chalkhour/contract';
+import { formatMoney, methodNames, spellReference, terms, type Agency, type Purchase } from '@chalkhour/contract';
 import {
   Badge,
   Banner,
@@ -14,25 +14,14 @@ import {
   Text,
   TextButton,
   useSheet,
-  type BadgeProps,
 } from '@/components';
 import { time, written } from '@/lib/time';
-import { credits, dotted, inFours } from '@/lib/words';
+import { dotted } from '@/lib/words';
 import { openTab, type ScreenProps } from '@/navigation/routes';
 import { refreshAll } from '@/store/connection';
 import { useRead } from '@/store/useRead';
 import { useWrite } from '@/store/useWrite';
-
-export const methodNames = { card: 'Card', transfer: 'Bank transfer' };
-
-export const purchaseBadges: Record<Purchase['status'], BadgeProps> = {
-  pending: { label: 'Pending', tone: 'blue' },
-  succeeded: { label: 'Paid', tone: 'green' },
-  failed: { label: 'Failed', tone: 'red' },
-};
-
-export const whatItBuys = ({ baseCredits, bonusCredits }: CreditPackage | Purchase) =>
-  credits(baseCredits) + (bonusCredits ? ` and ${bonusCredits} bonus` : '');
+import { purchaseBadges, whatItBuys } from './balance/purchaseWords';
 
 export function PurchaseDetail({ route }: ScreenProps<'Purchase'>) {
   const read = useRead('getPurchase', { id: route.params.id });
@@ -82,7 +71,7 @@ function Instructions({ purchase, agency }: Props) {
     <>
       <CodeCard
         label="Payment reference"
-        code={inFours(purchase.paymentRef, '-')}
+        code={spellReference(purchase.paymentRef)}
         detail="Quote it exactly, for this payment only."
       />
       {agency && <CodeCard long label="Bank details" code={agency.bankDetails} />}
@@ -107,7 +96,7 @@ function Receipt({ purchase, agency }: Props) {
         <Line label="Package">{purchase.packageName}</Line>
         <Line label="Date">{`${written(at, 'd MMM yyyy')}, ${time(at)}`}</Line>
         <Line label="Method">{methodNames[purchase.method]}</Line>
-        <Line label="Reference">{inFours(purchase.paymentRef, '-')}</Line>
+        <Line label="Reference">{spellReference(purchase.paymentRef)}</Line>
         {purchase.status === 'succeeded' && (
           <Line total label="Credits added">
             {purchase.credits}

@@ -1,11 +1,11 @@
-import { formatMoney } from '@chalkhour/contract';
+import { formatMoney, methodNames } from '@chalkhour/contract';
 import { Badge, EmptyState, FeedRow, ListScreen } from '@/components';
 import { dayAndMonth, relativeDay } from '@/lib/time';
 import { dotted } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';
-import { methodNames, purchaseBadges } from './PurchaseDetail';
+import { purchaseBadges } from './balance/purchaseWords';
 
 export function Purchases() {
   const stack = useStack();

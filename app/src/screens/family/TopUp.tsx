@@ -1,4 +1,4 @@
-import { formatMoney, type CreditPackage, type Purchase } from '@chalkhour/contract';
+import { formatMoney, methodNames, type CreditPackage, type Purchase } from '@chalkhour/contract';
 import { useState } from 'react';
 import {
   Badge,
@@ -27,7 +27,7 @@ import { showToast } from '@/store/toast';
 import { useRead } from '@/store/useRead';
 import { useAction } from '@/store/useWrite';
 import { CardSheet } from './balance/CardSheet';
-import { methodNames, whatItBuys } from './PurchaseDetail';
+import { whatItBuys } from './balance/purchaseWords';
 
 type Order = Payment & { packageId: string };
 

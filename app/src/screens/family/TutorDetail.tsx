@@ -1,4 +1,6 @@
+import { placeName } from '@chalkhour/contract';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   Banner,
   Chips,
@@ -6,6 +8,7 @@ import {
   Person,
   RowGroup,
   Screen,
+  Section,
   SlotPicker,
   SwitchRow,
   Text,
@@ -13,9 +16,10 @@ import {
   WriteButton,
 } from '@/components';
 import { dayAndTime, deviceZone, weeklyTime, zoneName } from '@/lib/time';
-import { credits, dotted, firstName, placeName } from '@/lib/words';
+import { credits, dotted, firstName } from '@/lib/words';
 import { useStack, type ScreenProps } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
+import { largeText } from '@/theme';
 import { LessonChoice } from './booking/LessonChoice';
 import { useBookingChoice } from './booking/useBookingChoice';
 import { WaitingList } from './booking/WaitingList';
@@ -32,6 +36,9 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
   const [repeatWeekly, setRepeatWeekly] = useState(false);
   const { start } = slots;
   const childOptions = children.data?.items.map((child) => ({ value: child.id, label: firstName(child.name) }));
+  const bio = !!tutor?.bio && <Text kind="lead">{tutor.bio}</Text>;
+  // On a small phone, or at any length, it would push the free times out of sight.
+  const bioLeads = useWindowDimensions().height >= 720 && !largeText && (tutor?.bio.length ?? 0) <= 200;
 
   const footer = (
     <WriteButton
@@ -54,12 +61,13 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
             <Text kind="detail">{tutor.locations.map(placeName).join(', ')}</Text>
             <Text kind="label">{credits(tutor.ratePerHour)} per hour</Text>
           </Person>
-          {!!tutor.bio && <Text kind="lead">{tutor.bio}</Text>}
+          {bioLeads && bio}
           {childOptions?.length === 0 && <NewChildCard first />}
           {!!childOptions?.length && (
             <Chips label="For" options={childOptions} value={student?.id} onChange={chooseStudent} />
           )}
           <LessonChoice tutor={tutor} choice={choice} onChange={choose} />
+          <SlotPicker slots={slots} />
           <RowGroup>
             <SwitchRow
               icon="repeat"
@@ -72,12 +80,12 @@ export function TutorDetail({ route: { params } }: ScreenProps<'Tutor'>) {
           {repeatWeekly && tutor.timezone !== deviceZone() && (
             <Hint icon="globe-outline">{`Times are shown on your clock. A weekly slot follows the tutor’s, in ${zoneName(tutor.timezone)}, when the clocks change.`}</Hint>
           )}
-          <SlotPicker slots={slots} />
           <WaitingList
             tutor={tutor}
             durationMin={choice.durationMin}
             wait={waits.data?.items.find(({ tutorId }) => tutorId === id)}
           />
+          {!bioLeads && bio && <Section title={`About ${firstName(tutor.name)}`}>{bio}</Section>}
         </>
       )}
     </Screen>

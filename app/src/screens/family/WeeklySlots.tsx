@@ -1,4 +1,4 @@
-import type { Series } from '@chalkhour/contract';
+import { placeName, type Series } from '@chalkhour/contract';
 import {
   Badge,
   Button,
@@ -14,7 +14,7 @@ import {
   useSheet,
 } from '@/components';
 import { weeklyTime } from '@/lib/time';
-import { credits, dotted, placeName } from '@/lib/words';
+import { credits, dotted } from '@/lib/words';
 import { openTab, useStack } from '@/navigation/routes';
 import { useRead } from '@/store/useRead';
 import { EndSeriesSheet } from '../common/lesson/EndSeriesSheet';

@@ -1,4 +1,4 @@
-import type { Booking, TutorProfile } from '@chalkhour/contract';
+import { placeName, type Booking, type TutorProfile } from '@chalkhour/contract';
 import { useState } from 'react';
 import {
   Banner,
@@ -18,7 +18,7 @@ import {
   useLessonTitle,
 } from '@/components';
 import { dayOf, relativeTime } from '@/lib/time';
-import { capitalised, dotted, placeName } from '@/lib/words';
+import { capitalised, dotted } from '@/lib/words';
 import { openTab, useStack } from '@/navigation/routes';
 import { useToday } from '@/store/today';
 import { useRead } from '@/store/useRead';

@@ -1,11 +1,10 @@
 import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 import { nameOf } from '../../accounts/household';
 import type { Context } from '../../platform/context';
-import { PAGE_PROBE, readNumberCursor } from '../../platform/paging';
+import { PAGE_PROBE, pageOf, readNumberCursor } from '../../platform/paging';
 import { administrators, auditLog } from '../../schema';
 import { paged } from '../inputs';
 import { to } from '../links';
-import { pageOf } from '../paging';
 import { page } from '../routes';
 import { PersonLink, When } from '../ui/parts';
 import { Table } from '../ui/Table';

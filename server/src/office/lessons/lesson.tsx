@@ -1,3 +1,4 @@
+import { placeName } from '@chalkhour/contract';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { nameOf } from '../../accounts/household';
 import { AGENCY, readLesson, type LessonRecord } from '../../lessons/records';
@@ -9,7 +10,7 @@ import { page } from '../routes';
 import { Choices, Reason } from '../ui/fields';
 import { FoldedForm, Form, Submit } from '../ui/Form';
 import { Badge, Facts, Panel, PersonLink, Section, When, type Status } from '../ui/parts';
-import { credits, place } from '../ui/wording';
+import { credits } from '../ui/wording';
 import { LessonBadge, listed, paymentNames } from './LessonTable';
 
 export const reportBadges: Record<(typeof reports.$inferSelect)['status'], Status> = {
@@ -92,7 +93,7 @@ export const lessonPage = page(to.lesson(':id'), byId, async (ctx, _desk, { id }
               Student: <PersonLink id={studentId} name={studentName} />,
               Tutor: <PersonLink id={lesson.tutorId} name={lesson.tutorName} />,
               Payer: <PersonLink {...payer} />,
-              Place: place(lesson.location),
+              Place: placeName(lesson.location),
               Cost: `${credits(lesson.costCredits)}, ${paymentNames[lesson.payment]}`,
             }}
           />

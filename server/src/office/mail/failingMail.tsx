@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { readNumberCursor } from '../../platform/paging';
+import { pageOf, readNumberCursor } from '../../platform/paging';
 import { conflict } from '../../platform/refusal';
 import { ADDRESS_REFUSED } from '../../platform/worker';
 import { paged, typedNumber } from '../inputs';
 import { to } from '../links';
-import { pageOf } from '../paging';
 import { action, page } from '../routes';
 import { Form, Submit } from '../ui/Form';
 import { Person, When } from '../ui/parts';

@@ -4,7 +4,7 @@ import { to } from '../links';
 import { Badge } from '../ui/parts';
 import { Table } from '../ui/Table';
 import { excerpt, money, shortDate } from '../ui/wording';
-import { transferBadges } from './statuses';
+import { transferBadges } from './wording';
 
 export const wordsOf = ({ text }: Line) => excerpt(text, 120) || 'No description';
 

@@ -1,9 +1,9 @@
+import { spellReference } from '@chalkhour/contract';
 import type { Context } from '../../platform/context';
 import { activePackages } from '../../purchases/records';
 import type { Transfer } from '../../schema';
 import { candidatesOf, likelyPurchases } from '../../transfers/candidates';
 import type { PurchaseRecord } from '../../transfers/records';
-import { spellReference } from '../../transfers/references';
 import { to } from '../links';
 import { describePerson, MoreMatch, nobodyMatches } from '../people/list';
 import { readAccount } from '../people/person';
@@ -12,7 +12,7 @@ import { Choices, CreditFields, Reason } from '../ui/fields';
 import { FoldedForm, Form, Search, Submit } from '../ui/Form';
 import { Alert, Empty, Panel, Person, When } from '../ui/parts';
 import { money } from '../ui/wording';
-import { creditsOf } from './purchase';
+import { creditsOf } from './wording';
 
 const asOption = (purchase: PurchaseRecord) => ({
   value: purchase.id,

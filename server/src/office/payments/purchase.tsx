@@ -1,10 +1,9 @@
-import { limits, values } from '@chalkhour/contract';
+import { limits, methodNames, spellReference, values } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
 import { found } from '../../platform/refusal';
 import { purchases, type PurchaseRow } from '../../schema';
 import { confirmPurchase, recordReturned, transfersQuoting, whyNotConfirm } from '../../transfers/confirm';
 import { selectPurchases, type PurchaseRecord } from '../../transfers/records';
-import { spellReference } from '../../transfers/references';
 import { byId, explained, unlessBlank } from '../inputs';
 import { to } from '../links';
 import { action, page } from '../routes';
@@ -12,12 +11,9 @@ import { Reason, TextArea } from '../ui/fields';
 import { Hero } from '../ui/figures';
 import { FoldedForm, Form, Submit } from '../ui/Form';
 import { Alert, Badge, Facts, Panel, PersonLink, Section, When } from '../ui/parts';
-import { credits, figure, methodNames, money } from '../ui/wording';
-import { purchaseBadge } from './statuses';
+import { credits, figure, money } from '../ui/wording';
+import { creditsOf, priceOf, purchaseBadge } from './wording';
 import { TransferTable } from './TransferTable';
-
-export const priceOf = ({ priceMinor, currency }: PurchaseRow) => money(priceMinor, currency);
-export const creditsOf = ({ baseCredits, bonusCredits }: PurchaseRow) => credits(baseCredits + bonusCredits);
 
 const Confirmation = (purchase: PurchaseRecord) => (
   <div className="stack">

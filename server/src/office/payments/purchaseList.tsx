@@ -1,19 +1,19 @@
+import { methodNames, spellReference } from '@chalkhour/contract';
 import { and, desc, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
-import { cursorTime, PAGE_PROBE, readCursor } from '../../platform/paging';
+import { cursorTime, PAGE_PROBE, pageOf, readCursor } from '../../platform/paging';
 import { purchases } from '../../schema';
 import { selectPurchases } from '../../transfers/records';
-import { possibleReferences, spellReference } from '../../transfers/references';
+import { possibleReferences } from '../../transfers/references';
 import { paged, searchText } from '../inputs';
 import { to } from '../links';
-import { pageOf } from '../paging';
 import { page } from '../routes';
 import { Search } from '../ui/Form';
 import { Badge, PersonLink, Tabs, When } from '../ui/parts';
 import { Table } from '../ui/Table';
-import { methodNames, money } from '../ui/wording';
-import { purchaseBadge } from './statuses';
+import { money } from '../ui/wording';
+import { purchaseBadge } from './wording';
 
 const position = z.tuple([cursorTime, z.int32()]);
 

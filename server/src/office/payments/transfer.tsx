@@ -1,10 +1,9 @@
-import { values } from '@chalkhour/contract';
+import { spellReference, values } from '@chalkhour/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { PAGE_SIZE } from '../../platform/paging';
 import { purchases, transfers, type Transfer } from '../../schema';
 import { readTransfer, selectPurchases, type PurchaseRecord } from '../../transfers/records';
-import { spellReference } from '../../transfers/references';
 import { findStatement } from '../../transfers/statements';
 import { byId, searchText } from '../inputs';
 import { to } from '../links';
@@ -15,8 +14,7 @@ import { FoldedForm, Form, Submit } from '../ui/Form';
 import { Alert, Badge, Facts, Panel, PersonLink, Section } from '../ui/parts';
 import { longDate, money } from '../ui/wording';
 import { matchingForms } from './matchingForms';
-import { creditsOf, priceOf } from './purchase';
-import { doubts, purchaseBadge, transferBadges } from './statuses';
+import { creditsOf, doubts, priceOf, purchaseBadge, transferBadges } from './wording';
 import { TransferTable } from './TransferTable';
 
 const lookAlikes = ({ db }: Context, { date, amountMinor, statementId, quotedId }: Transfer) =>

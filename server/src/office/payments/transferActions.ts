@@ -4,7 +4,7 @@ import { assignToFamily, assignToPurchase, setAside, takeBackUp } from '../../tr
 import { byId, creditsOnOffer, explained } from '../inputs';
 import { to } from '../links';
 import { action } from '../routes';
-import { creditsOf, priceOf } from './purchase';
+import { creditsOf, priceOf } from './wording';
 import { transferPage } from './transfer';
 
 const thenTheRest = (id: string) => ({ link: to.transfer(id), next: to.transfers });

@@ -2,19 +2,18 @@ import { counted, values } from '@chalkhour/contract';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
-import { PAGE_PROBE, PAGE_SIZE, readNumberCursor } from '../../platform/paging';
+import { PAGE_PROBE, PAGE_SIZE, pageOf, readNumberCursor } from '../../platform/paging';
 import { transfers, type Transfer } from '../../schema';
 import { setAside } from '../../transfers/assign';
 import { useView } from '../desk';
 import { paged, ticked, withReason } from '../inputs';
 import { to } from '../links';
-import { pageOf } from '../paging';
 import { action, page } from '../routes';
 import { Reason } from '../ui/fields';
 import { Form, Submit } from '../ui/Form';
 import { Badge, Panel, Tabs } from '../ui/parts';
 import { Table } from '../ui/Table';
-import { doubts } from './statuses';
+import { doubts } from './wording';
 import { lineColumns, TransferTable, wordsOf } from './TransferTable';
 
 export async function listTransfers({ db }: Context, which: SQL, cursor: string | undefined) {

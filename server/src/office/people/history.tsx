@@ -1,8 +1,9 @@
+import { entryNames } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { listLessons } from '../../lessons/lists';
 import { purchases } from '../../schema';
-import { entryNames, listLedger } from '../../wallet/history';
+import { listLedger } from '../../wallet/history';
 import { auditTable } from '../audit/log';
 import { pagedById } from '../inputs';
 import { LessonTable, type Listed } from '../lessons/LessonTable';

@@ -3,9 +3,8 @@ import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context, Database } from '../../platform/context';
 import { subquery } from '../../platform/database';
-import { PAGE_PROBE, PAGE_SIZE, readCursor } from '../../platform/paging';
+import { PAGE_PROBE, PAGE_SIZE, pageOf, readCursor } from '../../platform/paging';
 import { users } from '../../schema';
-import { pageOf } from '../paging';
 
 // Each of these is the expression of an index on `users`.
 const wholeName = sql`search_form(users.name) collate "C"`;

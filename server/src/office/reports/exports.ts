@@ -1,3 +1,4 @@
+import { entryNames, methodNames, spellReference } from '@chalkhour/contract';
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import { spellTime } from '../../notices/phrases';
 import type { Context } from '../../platform/context';
@@ -6,11 +7,8 @@ import { statement } from '../../platform/database';
 import { wallClock } from '../../platform/zones';
 import { ledger, users, type PurchaseRow } from '../../schema';
 import { toDecimal } from '../../transfers/reading/amounts';
-import { spellReference } from '../../transfers/references';
 import { earningColumns, isEarning } from '../../tutors/earnings';
-import { entryNames } from '../../wallet/history';
 import { afterPerson, byName } from '../people/search';
-import { methodNames } from '../ui/wording';
 
 export interface Period {
   name: string;

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { transfers, type LeftOut, type Transfer } from '../../schema';
 import type { ImportPlan } from '../../transfers/plan';
 import { to } from '../links';
-import { doubts, transferBadges } from '../payments/statuses';
+import { doubts, transferBadges } from '../payments/wording';
 import { listTransfers } from '../payments/transferList';
 import { lineColumns, TransferTable, wordsOf } from '../payments/TransferTable';
 import { Tiles } from '../ui/figures';

@@ -1,14 +1,13 @@
 import { limits } from '@chalkhour/contract';
 import { desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { PAGE_PROBE, readNumberCursor } from '../../platform/paging';
+import { PAGE_PROBE, pageOf, readNumberCursor } from '../../platform/paging';
 import { bankStatements } from '../../schema';
 import { MOST_ROWS, tidy } from '../../transfers/reading/table';
 import { uploadStatement } from '../../transfers/statements';
 import { Upload, UPLOAD_LIMIT } from '../bodies';
 import { paged } from '../inputs';
 import { to } from '../links';
-import { pageOf } from '../paging';
 import { action, page } from '../routes';
 import { Field } from '../ui/fields';
 import { Form, Submit } from '../ui/Form';

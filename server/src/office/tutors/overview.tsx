@@ -1,4 +1,4 @@
-import type { TutorProfile } from '@chalkhour/contract';
+import { placeName, type TutorProfile } from '@chalkhour/contract';
 import type { Context } from '../../platform/context';
 import { listEarnings } from '../../tutors/earnings';
 import { showOwnProfile } from '../../tutors/profile';
@@ -8,7 +8,7 @@ import { Reason } from '../ui/fields';
 import { CHART_MONTHS, MonthChart } from '../ui/figures';
 import { FoldedForm, Form, Submit } from '../ui/Form';
 import { Alert, Badge, Facts, Panel, Section } from '../ui/parts';
-import { credits, place } from '../ui/wording';
+import { credits } from '../ui/wording';
 import { tutorBadges } from './statuses';
 
 const approvals = {
@@ -67,7 +67,7 @@ export async function tutorOverview(ctx: Context, person: Account) {
             Subjects: tutor.subjects.join(', '),
             Levels: tutor.levels.join(', '),
             Rate: tutor.ratePerHour && `${credits(tutor.ratePerHour)} an hour`,
-            Places: tutor.locations.map(place).join(', '),
+            Places: tutor.locations.map(placeName).join(', '),
             Hours: tutor.missing.includes('availability')
               ? 'None published yet'
               : `Published, in ${tutor.timezone} time`,

@@ -1,4 +1,4 @@
-import { currencyDecimals, formatMoney, isOnline } from '@chalkhour/contract';
+import { currencyDecimals, formatMoney } from '@chalkhour/contract';
 
 const LOCALE = 'en-GB';
 
@@ -34,10 +34,7 @@ export const weekdayAndDate = dateFormat({ weekday: 'long', day: 'numeric', mont
 export const shortMonth = dateFormat({ month: 'short' });
 export const longMonth = dateFormat({ month: 'long', year: 'numeric' });
 
-export const place = (location: string) => (isOnline(location) ? 'Online' : location);
-
 export const roleNames = { parent: 'Parent', student: 'Student', tutor: 'Tutor' };
-export const methodNames = { card: 'Card', transfer: 'Bank transfer' };
 
 export function excerpt(text: string, length: number) {
   const characters = [...text];

@@ -1,26 +1,26 @@
-import { formatMoney, type LedgerLine } from '@chalkhour/contract';
+import { entryNames, formatMoney, type LedgerLine } from '@chalkhour/contract';
 import { FeedRow, Text, useLessonTitle } from '@/components';
 import { dayAndMonth, relativeDay } from '@/lib/time';
 import { dotted, signed } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useToday } from '@/store/today';
 
-const kinds = {
-  purchase: { name: 'Purchase', icon: 'card-outline' },
-  bonus: { name: 'Bonus credits', icon: 'gift-outline' },
-  charge: { name: 'Lesson charge', icon: 'school-outline' },
-  refund: { name: 'Refund', icon: 'arrow-undo-outline' },
-  adjustment: { name: 'Adjustment', icon: 'create-outline' },
+const icons = {
+  purchase: 'card-outline',
+  bonus: 'gift-outline',
+  charge: 'school-outline',
+  refund: 'arrow-undo-outline',
+  adjustment: 'create-outline',
 } as const;
 
-const chargeNames = { held: 'Lesson charge', cancelled: 'Late cancellation charge', no_show: 'No-show charge' };
+const chargeNames = { held: entryNames.charge, cancelled: 'Late cancellation charge', no_show: 'No-show charge' };
 
 export function LedgerRow({ line }: { line: LedgerLine }) {
   const stack = useStack();
   const today = useToday();
   const titleOf = useLessonTitle();
   const { type, lesson, purchase, bookingId, purchaseId } = line;
-  const name = type === 'charge' && lesson ? chargeNames[lesson.status] : kinds[type].name;
+  const name = type === 'charge' && lesson ? chargeNames[lesson.status] : entryNames[type];
   const detail = dotted(
     lesson && name,
     lesson?.tutorName,
@@ -32,7 +32,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
   const id = bookingId ?? purchaseId;
   return (
     <FeedRow
-      icon={kinds[type].icon}
+      icon={icons[type]}
       title={lesson ? titleOf(lesson) : name}
       detail={detail}
       end={

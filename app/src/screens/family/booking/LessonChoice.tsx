@@ -1,27 +1,12 @@
-import { lessonCost, terms, type Tutor } from '@chalkhour/contract';
-import { Button, Chips, optionsOf, PickerField, Sheet, useSheet } from '@/components';
-import { credits, dotted, placeName } from '@/lib/words';
+import { lessonCost, placeName, type Tutor } from '@chalkhour/contract';
+import { Button, Chips, DurationChips, optionsOf, PickerField, Sheet, useSheet } from '@/components';
+import { credits, dotted } from '@/lib/words';
 
 export interface Choice {
   subject: string;
   level: string;
   durationMin: number;
   location: string;
-}
-
-const { shortestLessonMin, longestLessonMin, slotStepMin } = terms;
-const durations = Array.from(
-  { length: (longestLessonMin - shortestLessonMin) / slotStepMin + 1 },
-  (_, index) => shortestLessonMin + index * slotStepMin,
-);
-
-export function DurationChips(props: {
-  scroll?: boolean;
-  hint?: string;
-  value: number;
-  onChange(minutes: number): void;
-}) {
-  return <Chips label="Lesson length" options={optionsOf(durations, (minutes) => `${minutes} min`)} {...props} />;
 }
 
 interface Props {

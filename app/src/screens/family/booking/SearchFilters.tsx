@@ -6,6 +6,7 @@ import {
   Calendar,
   Chips,
   Controlled,
+  DurationChips,
   HoursPicker,
   optionsOf,
   PickerField,
@@ -18,7 +19,6 @@ import {
 import { afterSchool, hoursSpan, rangeName, type DayRange, type Hours } from '@/lib/time';
 import { dotted } from '@/lib/words';
 import { useRead } from '@/store/useRead';
-import { DurationChips } from './LessonChoice';
 
 interface Filters {
   subject: string | null;

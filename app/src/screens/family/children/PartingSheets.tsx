@@ -1,5 +1,5 @@
 import { counted, terms, type Output } from '@chalkhour/contract';
-import { Field, FormSheet, Loaded, Sheet, Text, TextButton, WriteButton } from '@/components';
+import { ConfirmSheet, Field, FormSheet, Text } from '@/components';
 import { credits, firstName } from '@/lib/words';
 import { openTab } from '@/navigation/routes';
 import { forgetPerson } from '@/store/replies';
@@ -21,6 +21,7 @@ const whatIsUndone = (cost: Output<'previewUnlink'>) =>
     cost.series > 0 && `${counted(cost.series, 'weekly series ends', 'weekly series end')}.`,
     cost.goingAhead > 0 &&
       `${counted(cost.goingAhead, 'lesson')} within ${terms.freeCancelHours} hours will still go ahead.`,
+    'You will no longer see their lessons, notes or messages.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -28,26 +29,17 @@ const whatIsUndone = (cost: Output<'previewUnlink'>) =>
 export function UnlinkSheet({ child: { id, name }, onClose }: ChildSheetProps) {
   const preview = useRead('previewUnlink', { id });
   const unlink = useWrite('unlinkChild', { done: `${firstName(name)} is unlinked`, onDone: () => partFrom(id) });
-  const footer = (
-    <>
-      <WriteButton
-        look="danger"
-        label="Unlink"
-        incomplete={!preview.data}
-        write={unlink}
-        onPress={() => unlink.send({ id })}
-      />
-      <TextButton label="Stay linked" onPress={onClose} />
-    </>
-  );
   return (
-    <Sheet title={`Unlink ${firstName(name)}?`} footer={footer} onClose={onClose}>
-      <Loaded reads={[preview]} rows={1}>
-        {preview.data && (
-          <Text>{whatIsUndone(preview.data)} You will no longer see their lessons, notes or messages.</Text>
-        )}
-      </Loaded>
-    </Sheet>
+    <ConfirmSheet
+      title={`Unlink ${firstName(name)}?`}
+      preview={preview}
+      consequence={preview.data && whatIsUndone(preview.data)}
+      confirm="Unlink"
+      keep="Stay linked"
+      write={unlink}
+      onConfirm={() => unlink.send({ id })}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,9 +1,8 @@
 import type { Suggestion } from '@chalkhour/contract';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Split, Text, type IconName } from '@/components';
-import { useStack } from '@/navigation/routes';
+import { againParams, useStack } from '@/navigation/routes';
 import { hasOwnWallet, useMe } from '@/store/session';
-import { againParams } from '../ConfirmBooking';
 
 const tile = (icon: IconName, label: string, onPress: () => void) => ({ icon, label, onPress });
 

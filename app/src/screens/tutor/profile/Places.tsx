@@ -1,7 +1,6 @@
-import { isOnline, limits } from '@chalkhour/contract';
+import { isOnline, limits, placeName } from '@chalkhour/contract';
 import { useState } from 'react';
 import { Column, IconButton, Input, MultiChips, optionsOf, type ControlProps } from '@/components';
-import { placeName } from '@/lib/words';
 
 export function Places({ value, error, onChange }: ControlProps<string[]>) {
   // A venue still being typed is the value's last item, so that saving does not lose it.

@@ -1,6 +1,7 @@
 import type { PurchaseRow, Transfer } from '../../schema';
 import type { Doubt } from '../../transfers/verdict';
 import type { Status } from '../ui/parts';
+import { credits, money } from '../ui/wording';
 
 const purchaseBadges: Record<PurchaseRow['status'], Status> = {
   pending: { label: 'Awaiting payment', tone: 'blue' },
@@ -46,3 +47,6 @@ export const doubts: Record<Doubt, { brief: string; advice: string }> = {
     advice: 'The purchase that it quotes has been paid already, so this looks like new money under an old reference.',
   },
 };
+
+export const priceOf = ({ priceMinor, currency }: PurchaseRow) => money(priceMinor, currency);
+export const creditsOf = ({ baseCredits, bonusCredits }: PurchaseRow) => credits(baseCredits + bonusCredits);

@@ -1,40 +1,15 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { nameOf } from '../../accounts/household';
-import { findLessons } from '../../lessons/records';
-import { UNMARKED_DAYS, unmarkedFor } from '../../lessons/unmarked';
-import { NIL_ID, PAGE_PROBE, readCursor, timeAndId, toPage } from '../../platform/paging';
+import { NIL_ID, PAGE_PROBE, pageOf, readCursor, timeAndId } from '../../platform/paging';
 import { bookings, reports } from '../../schema';
 import { paged } from '../inputs';
 import { to } from '../links';
-import { pageOf } from '../paging';
 import { page } from '../routes';
 import { Badge, Tabs, When } from '../ui/parts';
 import { Table } from '../ui/Table';
-import { lessonName, excerpt } from '../ui/wording';
+import { excerpt, lessonName } from '../ui/wording';
 import { reportBadges } from './lesson';
-import { LessonTable, listed } from './LessonTable';
-
-export const unmarkedPage = page(to.unmarked, paged, async (ctx, _desk, { cursor }) => {
-  const { shownToOffice, released } = UNMARKED_DAYS;
-  const [after, afterId] = readCursor(cursor, timeAndId) ?? ['-infinity', NIL_ID];
-  const lessons = await findLessons(
-    ctx,
-    sql`${bookings.id} = any (array(
-      select id from bookings where status = 'booked' and ${unmarkedFor(shownToOffice, ctx.now)}
-        and (starts_at, id) > (${after}, ${afterId}) order by starts_at, id limit ${PAGE_PROBE}))`,
-  );
-  return {
-    title: 'Unmarked lessons',
-    about: `Their tutors have not marked them in ${shownToOffice} days. After ${released} days they are cancelled at no charge.`,
-    body: (
-      <LessonTable
-        {...toPage(lessons, ({ start, id }) => [start, id], listed(ctx))}
-        empty="No lesson is left unmarked. To see any other lesson, find its student or tutor under People."
-      />
-    ),
-  };
-});
 
 const filters = paged.extend({ show: z.enum(['open', 'answered']).default('open') });
 
