@@ -4,7 +4,7 @@ import { render } from 'preact-render-to-string';
 import type { Context, Services } from '../platform/context';
 import { asRefusal } from '../platform/http';
 import { TooOften } from '../platform/rateLimits';
-import { confirmOnNextPage, type Session } from './access/sessions';
+import { forgetShown, type Session } from './access/sessions';
 import { ViewContext, type View } from './desk';
 import { to } from './links';
 import type { Shown } from './routes';
@@ -24,7 +24,7 @@ export function sendHtml(response: Response, view: View, document: VNode) {
 }
 
 export async function sendPage(ctx: Context, response: Response, session: Session, view: View, shown: Shown) {
-  if (session.confirmation) await confirmOnNextPage(ctx, session.admin.sessionId, null);
+  await forgetShown(ctx, session);
   sendHtml(response, view, <Layout session={session} waiting={await countWaiting(ctx)} {...shown} />);
 }
 

@@ -6,6 +6,7 @@ import { streamCsv } from '../platform/csv';
 import { asRefusal } from '../platform/http';
 import { notFound } from '../platform/refusal';
 import { readCookie } from './access/cookie';
+import { isOwnForm, keepForm, reopenForm } from './access/keptForm';
 import { csrfTokenOf, requireCsrfToken, resumeSession, type Session } from './access/sessions';
 import { showSignIn, signIn } from './access/signIn';
 import { formParser, readForm, readUpload } from './bodies';
@@ -35,7 +36,7 @@ async function show({ ctx, session, request, response }: Visit, page: Page, refu
     csrf: csrfTokenOf(ctx, readCookie(request)),
     timezone: session.agency.timezone,
     now: ctx.now,
-    refused,
+    refused: refused ?? reopenForm(session.keptForm),
   };
   return sendPage(ctx, response, session, view, shown);
 }
@@ -45,8 +46,8 @@ async function submit(visit: Visit, action: Action) {
   let typed = {};
   try {
     const sent = await (action.takesFile ? readUpload : readForm)(request, response);
+    if (isOwnForm(ctx, request)) typed = sent;
     requireCsrfToken(ctx, readCookie(request), sent.csrf);
-    // Only now, so that another site cannot fill in a form and have it shown.
     typed = sent;
     response.redirect(303, await action.submit(ctx, session, { ...request.query, ...typed, ...request.params }));
   } catch (error) {
@@ -54,13 +55,19 @@ async function submit(visit: Visit, action: Action) {
   }
 }
 
+async function askToSignIn({ ctx, request, response }: Omit<Visit, 'session'>, route: OfficeRoute) {
+  const next = isAction(route) ? pageAbove(request.originalUrl) : request.originalUrl;
+  const query = new URLSearchParams({ next });
+  const canKeep = isAction(route) && !route.takesFile && isOwnForm(ctx, request);
+  const kept = canKeep && keepForm(route.name, await readForm(request, response));
+  if (kept) return showSignIn(ctx, request, response, { query, kept });
+  response.redirect(303, next === to.today ? to.signIn : `${to.signIn}?${query}`);
+}
+
 const serve = (services: Services, route: OfficeRoute) => async (request: Request, response: Response) => {
   const ctx = contextOf(services);
   const session = await resumeSession(ctx, readCookie(request));
-  if (!session) {
-    const next = isAction(route) ? pageAbove(request.originalUrl) : request.originalUrl;
-    return response.redirect(303, next === to.today ? to.signIn : `${to.signIn}?${new URLSearchParams({ next })}`);
-  }
+  if (!session) return askToSignIn({ ctx, request, response }, route);
   if (!Object.values(request.params).every((id) => values.id.safeParse(id).success)) throw notFound('page');
   const visit = { ctx, session, request, response };
   return isAction(route) ? submit(visit, route) : show(visit, route);

@@ -24,6 +24,8 @@ export const officeSessions = pgTable('office_sessions', {
   lastUsedAt: instant().notNull(),
   /** What the next page confirms. */
   confirmation: text(),
+  /** A form for the next page to show again, as a query string. */
+  keptForm: text(),
 });
 
 export const auditLog = pgTable(

@@ -4,7 +4,7 @@ import { concerns, hasParent, nameOf, seeingAs, selfAndChildren } from '../accou
 import { peopleIn, prepareLessons } from '../lessons/records';
 import type { Context, Database, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database';
-import type { Unsent, Viewer } from '../platform/handlers';
+import type { Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
 import { found } from '../platform/refusal';
 import { dateOf, dayOf, weeklyFrom, type Day } from '../platform/time';

@@ -12,7 +12,6 @@ const whenOptions = [
 ] as const;
 
 export function Schedule() {
-  const stack = useStack();
   const isTutor = useMe().role === 'tutor';
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   const { studentId, chips } = useChildFilter();

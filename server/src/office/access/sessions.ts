@@ -37,22 +37,26 @@ export async function requireAdministrator(ctx: Context, email: string, password
 
 // A password that was changed meanwhile opens no session.
 const insertSession = statement(`
-  insert into office_sessions (id, administrator_id, last_used_at)
-  select $1, id, $2 from administrators where id = $3 and password_hash = $4 for share`);
+  insert into office_sessions (id, administrator_id, last_used_at, kept_form)
+  select $1, id, $2, $5 from administrators where id = $3 and password_hash = $4 for share`);
 
 /** Gives the session's cookie. */
-export async function openSession(ctx: Context, { id, passwordHash }: typeof administrators.$inferSelect) {
+export async function openSession(
+  ctx: Context,
+  { id, passwordHash }: typeof administrators.$inferSelect,
+  keptForm?: string,
+) {
   await ctx.db.delete(officeSessions).where(lte(officeSessions.lastUsedAt, hoursAfter(ctx.now, -IDLE_HOURS)));
   const cookie = newCookie();
-  await insertSession(ctx, sessionIdOf(ctx, cookie), ctx.now, id, passwordHash);
+  await insertSession(ctx, sessionIdOf(ctx, cookie), ctx.now, id, passwordHash, keptForm);
   return cookie;
 }
 
 const findSession = prepared((db) => {
   const { id, name, email } = administrators;
-  const { id: sessionId, lastUsedAt, confirmation } = officeSessions;
+  const { id: sessionId, lastUsedAt, confirmation, keptForm } = officeSessions;
   return db
-    .select({ admin: { id, name, email, sessionId }, agency, lastUsedAt, confirmation })
+    .select({ admin: { id, name, email, sessionId }, agency, lastUsedAt, confirmation, keptForm })
     .from(officeSessions)
     .innerJoin(administrators, eq(id, officeSessions.administratorId))
     .crossJoin(agency)
@@ -70,8 +74,15 @@ export async function resumeSession(ctx: Context, cookie: string) {
 }
 export type Session = NonNullable<Awaited<ReturnType<typeof resumeSession>>>;
 
-export async function confirmOnNextPage({ db }: Context, sessionId: string, confirmation: string | null) {
+export async function confirmOnNextPage({ db }: Context, sessionId: string, confirmation: string) {
   await db.update(officeSessions).set({ confirmation }).where(eq(officeSessions.id, sessionId));
+}
+
+/** A confirmation and a kept form are each shown once. */
+export async function forgetShown({ db }: Context, { admin, confirmation, keptForm }: Session) {
+  if (!confirmation && !keptForm) return;
+  const nothingToShow = { confirmation: null, keptForm: null };
+  await db.update(officeSessions).set(nothingToShow).where(eq(officeSessions.id, admin.sessionId));
 }
 
 export async function endSession({ db }: Context, sessionId: string) {

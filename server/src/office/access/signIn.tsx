@@ -1,4 +1,4 @@
-import { values } from '@chalkhour/contract';
+import { limits, values } from '@chalkhour/contract';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { wrongSignIn } from '../../accounts/signIn';
@@ -11,18 +11,25 @@ import { queryOf, sendHtml } from '../respond';
 import { Field } from '../ui/fields';
 import { Form, Submit } from '../ui/Form';
 import { Entrance } from '../ui/Layout';
+import { Alert } from '../ui/parts';
 import { listAdministrators } from './administrators';
 import { readCookie, setCookie } from './cookie';
 import { csrfTokenOf, newCookie, openSession, requireAdministrator, requireCsrfToken } from './sessions';
 
-export async function showSignIn(ctx: Context, request: Request, response: Response, refused?: View['refused']) {
+interface Occasion extends Partial<Pick<View, 'query' | 'refused'>> {
+  kept?: string;
+}
+
+export async function showSignIn(ctx: Context, request: Request, response: Response, occasion: Occasion = {}) {
+  const { query = queryOf(request), refused, kept } = occasion;
   const csrf = csrfTokenOf(ctx, readCookie(request) || setCookie(ctx, response, newCookie()));
   const nobodyYet = (await listAdministrators(ctx)).length === 0;
   sendHtml(
     response,
-    { path: OFFICE, query: queryOf(request), csrf, timezone: 'UTC', now: ctx.now, refused },
+    { path: OFFICE, query, csrf, timezone: 'UTC', now: ctx.now, refused },
     <Entrance title="Back office">
-      <Form name="sign-in">
+      {kept && <Alert tone="blue">You had been signed out. Sign in, and what you typed will be waiting.</Alert>}
+      <Form name="sign-in" hidden={kept ? { kept } : undefined}>
         <Field name="email" label="Email" type="email" autoComplete="username" />
         <Field name="password" label="Password" type="password" autoComplete="current-password" />
         <Submit>Sign in</Submit>
@@ -39,17 +46,18 @@ const credentials = z.object({ email: values.email, password: values.currentPass
 
 export async function signIn(ctx: Context, request: Request, response: Response) {
   const typed: Record<string, unknown> = { ...request.body };
+  const kept = values.text(limits.bodyBytes).safeParse(typed.kept).data;
   try {
     requireCsrfToken(ctx, readCookie(request), typed.csrf);
     const { email, password } = parseInput(credentials, typed);
     const admin = await limitGuesses(ctx, 'wrongPasswordByAddress', request.ip ?? '', () =>
       requireAdministrator(ctx, email, password, wrongSignIn),
     );
-    setCookie(ctx, response, await openSession(ctx, admin));
+    setCookie(ctx, response, await openSession(ctx, admin, kept));
     const next = queryOf(request).get('next');
     response.redirect(303, next?.startsWith(`${OFFICE}/`) ? next : to.today);
   } catch (refusal) {
     if (!(refusal instanceof Refusal)) throw refusal;
-    await showSignIn(ctx, request, response, { form: 'sign-in', typed, refusal });
+    await showSignIn(ctx, request, response, { kept, refused: { form: 'sign-in', typed, refusal } });
   }
 }

@@ -1,7 +1,7 @@
 import { limits, methodNames, spellReference, values } from '@chalkhour/contract';
 import { eq } from 'drizzle-orm';
 import { found } from '../../platform/refusal';
-import { purchases, type PurchaseRow } from '../../schema';
+import { purchases } from '../../schema';
 import { confirmPurchase, recordReturned, transfersQuoting, whyNotConfirm } from '../../transfers/confirm';
 import { selectPurchases, type PurchaseRecord } from '../../transfers/records';
 import { byId, explained, unlessBlank } from '../inputs';
@@ -11,7 +11,7 @@ import { Reason, TextArea } from '../ui/fields';
 import { Hero } from '../ui/figures';
 import { FoldedForm, Form, Submit } from '../ui/Form';
 import { Alert, Badge, Facts, Panel, PersonLink, Section, When } from '../ui/parts';
-import { credits, figure, money } from '../ui/wording';
+import { credits, figure } from '../ui/wording';
 import { creditsOf, priceOf, purchaseBadge } from './wording';
 import { TransferTable } from './TransferTable';
 

@@ -1,0 +1,1 @@
+ALTER TABLE "office_sessions" ADD COLUMN "kept_form" text;
