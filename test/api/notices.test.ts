@@ -35,6 +35,19 @@ test('a cancelled lesson gets no reminder, even one already waiting to be emaile
   expect(await inbox(parent, 'starting')).toEqual([]);
 });
 
+test('mail that waited does not tell of a new time for a lesson since cancelled', async ({ agency }) => {
+  const { parent, tutor, book } = await scene(agency);
+  await tutor.api.updateMe({ emailNotices: true });
+  const { id } = await book();
+  agency.mailbox.mood = 'refusing';
+  await parent.api.moveBooking({ id, start: tuesday(1) });
+  await parent.api.cancelBooking({ id });
+  await agency.runJobs();
+  agency.mailbox.mood = 'accepting';
+  await agency.runJobs();
+  expect(agency.mailTo(tutor)).toMatchObject([{ subject: 'Lesson on Tue 9 Feb at 17:00 cancelled' }]);
+});
+
 test('a moved lesson is reminded of at its new time', async ({ agency }) => {
   const { parent, book } = await scene(agency);
   const { id } = await book();

@@ -21,11 +21,21 @@ async function stillToSend({ db, now }: Context, { noticeId }: Waiting) {
   const remindsOfNothingStale = sql`(notices.kind not in ('reminder', 'starting') or exists (
     select from bookings where id = (notices.target ->> 'id')::uuid and status = 'booked'
       and reminded <> 'none' and revised_at <= notices.created_at and starts_at > ${now}))`;
+  // Mail that waited can go in any order, and "moved" must not follow "cancelled".
+  const movesNothingCancelled = sql`(notices.kind not in ('moved', 'proposal') or not exists (
+    select from bookings where id = (notices.target ->> 'id')::uuid and status = 'cancelled'))`;
   const [row] = await db
     .select({ notice: notices, reader: users })
     .from(notices)
     .innerJoin(users, eq(users.id, notices.userId))
-    .where(and(eq(notices.id, Number(noticeId)), stillShownTo(users.id, teaches), remindsOfNothingStale));
+    .where(
+      and(
+        eq(notices.id, Number(noticeId)),
+        stillShownTo(users.id, teaches),
+        remindsOfNothingStale,
+        movesNothingCancelled,
+      ),
+    );
   return row && { reader: row.reader, notice: showNotice(row.notice, row.reader.timezone) };
 }
 
