@@ -1,6 +1,7 @@
 import { placeName, type Booking } from '@chalkhour/contract';
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { dayOf, daysBetween, dayAndMonth, longDay, relativeDay, time, written } from '@/lib/time';
+import { daysBetween, dayAndMonth, longDay, relativeDay, time, written } from '@/lib/time';
 import { capitalised, dotted, firstName, shortName } from '@/lib/words';
 import { useStack } from '@/navigation/routes';
 import { useMe } from '@/store/session';
@@ -28,6 +29,12 @@ export function useLessonTitle() {
     dotted(subject, role === 'parent' && firstName(studentName), role === 'tutor' && shortName(studentName));
 }
 
+function briefDay(start: string, today: string) {
+  const daysAway = daysBetween(today, start);
+  if (daysAway === 0) return 'Today';
+  return daysAway > 0 && daysAway < 14 ? written(start, 'EEE d') : dayAndMonth(start);
+}
+
 interface Props {
   lesson: Booking;
   /** Shows the day in place of the length, for a row that is under no day's heading. */
@@ -40,13 +47,12 @@ export function LessonRow({ lesson, dated, badge: ownBadge }: Props) {
   const styles = useStyles();
   const stack = useStack();
   const { role } = useMe();
-  const daysAway = daysBetween(useToday(), lesson.start);
+  const today = useToday();
   const title = useLessonTitle()(lesson);
   const detail = dotted(role === 'tutor' ? lesson.level : lesson.tutorName, placeName(lesson.location));
   // On a small phone the chevron would push the status onto a line of its own.
   const roomy = useWindowDimensions().width >= 380 && !largeText;
   const badge = ownBadge ?? statusBadges[lesson.status];
-  const day = daysAway > 0 && daysAway < 14 ? written(lesson.start, 'EEE d') : dayAndMonth(lesson.start);
   return (
     <Card
       row={!largeText}
@@ -57,7 +63,7 @@ export function LessonRow({ lesson, dated, badge: ownBadge }: Props) {
       <View style={styles.when}>
         <Text kind="strong">{time(lesson.start)}</Text>
         <Text kind={largeText ? 'detail' : 'tiny'} colour="muted">
-          {dated ? (daysAway === 0 ? 'Today' : day) : `${lesson.durationMin} min`}
+          {dated ? briefDay(lesson.start, today) : `${lesson.durationMin} min`}
         </Text>
       </View>
       <Column fill={!largeText} gap={2}>
@@ -80,7 +86,7 @@ export function LessonRow({ lesson, dated, badge: ownBadge }: Props) {
 export function AgendaRow({ lesson, previous }: { lesson: Booking; previous?: Booking }) {
   const today = useToday();
   const row = <LessonRow lesson={lesson} />;
-  if (previous && dayOf(previous.start) === dayOf(lesson.start)) return row;
+  if (previous && isSameDay(previous.start, lesson.start)) return row;
   return <Section title={capitalised(relativeDay(lesson.start, today, longDay))}>{row}</Section>;
 }
 

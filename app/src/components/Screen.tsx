@@ -1,12 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
-  FlatList,
   Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
-  View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -15,6 +13,7 @@ import { gutter, usePalette } from '@/theme';
 import { Button } from './Button';
 import { Frame, type FrameProps } from './Frame';
 import { Column } from './Layout';
+import { LongList, type Listed } from './LongList';
 import { isReady, Loaded, Skeleton, StaleBanner } from './ReadStates';
 
 interface Props extends FrameProps {
@@ -71,11 +70,9 @@ interface ListProps<Item> extends Props {
   after?: ReactNode;
 }
 
-/** A screen that ends in a paged list, of which only the rows near the view are drawn. Its children go above. */
-export function ListScreen<Item extends { id: string }>(props: ListProps<Item>) {
+/** A screen that ends in a paged list. Its children go above. */
+export function ListScreen<Item extends Listed>(props: ListProps<Item>) {
   const { list, row, gap = 10, empty, after, reads = [list], children, ...frame } = props;
-  const scroller = useRef<FlatList<Item>>(null);
-  useScrollToTop(scroller);
   const { scrolled, ...scrolling } = useScrolling(reads);
   const page = isReady(reads) ? list.data : undefined;
   const items = page?.items ?? [];
@@ -88,26 +85,23 @@ export function ListScreen<Item extends { id: string }>(props: ListProps<Item>) 
 
   return (
     <Frame {...frame} scrolled={scrolled}>
-      <FlatList
-        ref={scroller}
+      <LongList
         {...scrolling}
-        data={items}
-        renderItem={({ item, index }) => <View style={{ paddingTop: gap }}>{row(item, items[index - 1])}</View>}
-        windowSize={7}
-        onEndReached={loadMore}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={
+        {...{ items, row, gap }}
+        listKey={list.key}
+        onEndNear={loadMore}
+        header={
           <Column>
             <StaleBanner reads={reads} />
             {children}
           </Column>
         }
-        ListEmptyComponent={
-          <View style={styles.apart}>
-            <Loaded reads={isReady(reads) ? [list] : reads}>{empty}</Loaded>
-          </View>
+        footer={
+          <Column style={styles.apart}>
+            {items.length === 0 && <Loaded reads={isReady(reads) ? [list] : reads}>{empty}</Loaded>}
+            {page && (page.next ? more : after)}
+          </Column>
         }
-        ListFooterComponent={page && <View style={styles.apart}>{page.next ? more : after}</View>}
       />
     </Frame>
   );

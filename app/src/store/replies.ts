@@ -47,12 +47,17 @@ const itemRoutes: Partial<Record<RouteName, 'getBooking' | 'getPurchase' | 'getP
   listPupils: 'getPupil',
 };
 
+// A list that gains a page must not go through all of its earlier ones again.
+const filed = new WeakSet<object>();
+
 export function setReply(key: string, reply: Reply) {
   replies.set(key, reply);
   const { data, updatedAt = '', failure } = reply;
   const route = itemRoutes[reply.route];
   if (route && isPage(data) && !failure) {
     for (const item of data.items) {
+      if (filed.has(item)) continue;
+      filed.add(item);
       const itemKey = keyOf(route, { id: item.id ?? '' });
       const known = replies.get(itemKey)?.updatedAt ?? '';
       if (known <= updatedAt) replies.set(itemKey, { route, data: item, pages: 1, updatedAt });

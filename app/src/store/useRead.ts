@@ -7,6 +7,8 @@ import { loadMore, refresh, type Source } from './loading';
 import { forgetReply, isMomentary, keyOf, onReplies, replyAt } from './replies';
 
 export interface Read<Data = unknown> {
+  /** Names the request. */
+  key: string | null;
   data?: Data;
   /** Nothing is known yet, neither an answer nor a failure. */
   waiting: boolean;
@@ -25,6 +27,7 @@ export function useKnown<Name extends RouteName>(
   const key = input && keyOf(name, input);
   const reply = useSyncExternalStore(onReplies, () => (key ? replyAt(key) : undefined));
   return {
+    key,
     data: reply?.data as Output<Name> | undefined,
     waiting: input !== null && !reply,
     failure: reply?.failure,

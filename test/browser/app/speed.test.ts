@@ -80,7 +80,11 @@ test('a schedule of 2,000 lessons is read a page at a time, and draws only the r
 
   await phone.page.mouse.move(200, 500);
   await eventually(() => phone.page.mouse.wheel(0, 2000).then(() => furthest)).toBeGreaterThan(300);
-  expect(await phone.text(/^Lesson \d+ · Maya$/).count()).toBeLessThan(100);
+  const laidOut = await phone.page
+    .getByText(/^Lesson \d+ · Maya$/)
+    .evaluateAll((rows) => rows.filter((row) => row.checkVisibility({ contentVisibilityAuto: true })).length);
+  expect(laidOut).toBeGreaterThan(0);
+  expect(laidOut).toBeLessThan(100);
   expect(phone.complaints).toEqual([]);
   await phone.context.close();
 });
