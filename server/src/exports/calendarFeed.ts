@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import express from 'express';
-import { concerns, seeingAs } from '../accounts/household';
+import { concerns, nameOf, seeingAs } from '../accounts/household';
 import { viewerColumns } from '../accounts/sessions';
-import { prepareLessons } from '../lessons/records';
 import { contextOf, type Context, type Services, type Transaction } from '../platform/context';
 import { instantParam, only, param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { lockPeople } from '../platform/locks';
+import { groupOfRows } from '../platform/packed';
 import { found } from '../platform/refusal';
 import { daysAfter } from '../platform/time';
 import { bookings, users } from '../schema';
@@ -48,15 +48,28 @@ const findSubscriber = prepared((db) =>
     .from(users)
     .where(eq(users.feedToken, param('token'))),
 );
-const findFeedLessons = prepareLessons(
-  and(concerns(bookings, param('userId')), gt(bookings.start, instantParam('since'))),
+
+const { id, studentId, tutorId, subject, location, start, end, status, revision, revisedAt } = bookings;
+const arrangement = { studentId, tutorId, subject, location };
+const events = groupOfRows(
+  { ...arrangement, studentName: nameOf(studentId), tutorName: nameOf(tutorId) },
+  { id, start, end, status, revision, revisedAt },
+);
+
+const findEvents = prepared((db) =>
+  db
+    .select({ events })
+    .from(bookings)
+    .where(and(concerns(bookings, param('userId')), gt(start, instantParam('since'))))
+    .groupBy(...Object.values(arrangement)),
 );
 
 export const calendarRouter = (services: Services) =>
   express.Router().get(/^\/(?<token>[0-9a-f]+)\.ics$/, async (request, response) => {
     const ctx = contextOf(services);
     const viewer = found((await findSubscriber(ctx, { token: request.params.token }))[0], 'calendar');
-    const lessons = await findFeedLessons(ctx, { userId: seeingAs(viewer), since: daysAfter(ctx.now, -PAST_DAYS) });
+    const groups = await findEvents(ctx, { userId: seeingAs(viewer), since: daysAfter(ctx.now, -PAST_DAYS) });
+    const lessons = groups.flatMap((group) => group.events);
     response
       .type('text/calendar')
       .set('Cache-Control', 'no-store')

@@ -1,9 +1,11 @@
 import ICAL from 'ical.js';
-import { describe } from '../lessons/announce';
+import { describe, type Named } from '../lessons/announce';
 import type { LessonRecord } from '../lessons/records';
 import { spell } from '../notices/phrases';
 import type { Context } from '../platform/context';
 import type { Viewer } from '../platform/handlers';
+
+type Event = Named & Pick<LessonRecord, 'id' | 'start' | 'end' | 'location' | 'status' | 'revision' | 'revisedAt'>;
 
 // RFC 5545 allows 75 bytes to a line, and ical.js does not count the space that begins a folded one.
 ICAL.foldLength = 74;
@@ -17,7 +19,7 @@ const text = (name: string, words: string) => [
 ];
 const time = (name: string, instant: Date) => [name, {}, 'date-time', `${instant.toISOString().slice(0, 19)}Z`];
 
-const eventOf = ({ publicUrl }: Context, viewer: Viewer, lesson: LessonRecord) => [
+const eventOf = ({ publicUrl }: Context, viewer: Viewer, lesson: Event) => [
   text('uid', lesson.id),
   ['sequence', {}, 'integer', lesson.revision],
   time('dtstamp', lesson.revisedAt),
@@ -41,5 +43,5 @@ const heading = [
   ['x-published-ttl', {}, 'unknown', REFRESH],
 ];
 
-export const asICalendar = (ctx: Context, viewer: Viewer, lessons: LessonRecord[]) =>
+export const asICalendar = (ctx: Context, viewer: Viewer, lessons: Event[]) =>
   ICAL.stringify(['vcalendar', heading, lessons.map((lesson) => ['vevent', eventOf(ctx, viewer, lesson), []])]);

@@ -1,6 +1,7 @@
 import { limits, terms } from '@chalkhour/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context, Transaction } from '../platform/context';
+import { param, prepared } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { conflict, raise, Refusal } from '../platform/refusal';
 import { randomCode } from '../platform/secrets';
@@ -25,11 +26,15 @@ export async function issueLinkCode(tx: Transaction, viewer: Viewer, studentId: 
   return code;
 }
 
-export async function studentWithCode({ db, now }: Context, linkCode: string) {
-  const [student] = await db
+const findByCode = prepared((db) =>
+  db
     .select({ id: students.userId })
     .from(students)
-    .where(and(eq(students.linkCode, linkCode), gt(students.linkCodeExpiresAt, now)));
+    .where(and(eq(students.linkCode, param('linkCode')), gt(students.linkCodeExpiresAt, param('now')))),
+);
+
+export async function studentWithCode(ctx: Context, linkCode: string) {
+  const [student] = await findByCode(ctx, { linkCode, now: ctx.now });
   if (student) return student.id;
   const message = 'That code is wrong, used or expired. Ask for a new one';
   throw new Refusal(404, 'bad_link_code', `${message}.`, { linkCode: message });

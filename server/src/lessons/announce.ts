@@ -3,7 +3,7 @@ import { addressing, say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
 import type { LessonRecord } from './records';
 
-type Named = Pick<LessonRecord, 'subject' | 'studentId' | 'studentName' | 'tutorId' | 'tutorName'>;
+export type Named = Pick<LessonRecord, 'subject' | 'studentId' | 'studentName' | 'tutorId' | 'tutorName'>;
 
 /** "Maths for Maya with Tom", less the name of whoever reads it. */
 export const describe = ({ subject, studentId, studentName, tutorId, tutorName }: Named) =>

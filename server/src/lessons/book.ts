@@ -15,6 +15,11 @@ import { objectionToFirst, planLessons, requireShownCost, toQuote, type Plan, ty
 import { readLesson } from './records';
 import { showLesson } from './show';
 
+/** In the order that lessons and series are inserted with. */
+export function whoAndWhat({ studentId, tutorId, payerId, bookedById, subject, level, location, durationMin }: Wish) {
+  return [studentId, tutorId, payerId, bookedById, subject, level, location, durationMin];
+}
+
 const insertLesson = statement(`
   with known as (select id from threads where student_id = $1 and tutor_id = $2),
   opened as (insert into threads (student_id, tutor_id, active_at) select $1, $2, $14 where not exists (table known) returning id)
@@ -24,8 +29,7 @@ const insertLesson = statement(`
 
 /** Books what a plan found bookable, each lesson with its hold, and gives their ids. */
 export function savePlan(tx: Transaction, { wish, dates, costCredits }: Plan, seriesId?: string) {
-  const { studentId, tutorId, payerId, bookedById, subject, level, location, durationMin } = wish;
-  const what = [studentId, tutorId, payerId, bookedById, subject, level, location, durationMin];
+  const { tutorId, payerId, durationMin } = wish;
   return Promise.all(
     dates
       .filter(({ outcome }) => outcome === 'booked')
@@ -34,7 +38,7 @@ export function savePlan(tx: Transaction, { wish, dates, costCredits }: Plan, se
         await Promise.all([
           insertLesson(
             tx,
-            ...what,
+            ...whoAndWhat(wish),
             start,
             minutesAfter(start, durationMin),
             costCredits,

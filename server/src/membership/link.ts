@@ -1,11 +1,12 @@
 import type { Parsed } from '@chalkhour/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQLWrapper } from 'drizzle-orm';
 import { tellFamily } from '../families/announce';
 import { showChild } from '../families/children';
 import { readFamily } from '../families/family';
 import { addLink, studentWithCode } from '../families/linkCodes';
 import { addressing, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
+import { param, prepared } from '../platform/database';
 import type { Caller } from '../platform/handlers';
 import { writeOnce } from '../platform/idempotency';
 import { readLocked } from '../platform/locks';
@@ -13,17 +14,21 @@ import { limitGuesses } from '../platform/rateLimits';
 import { found } from '../platform/refusal';
 import { series } from '../schema';
 
-const runsFor = (studentId: string) => and(eq(series.studentId, studentId), eq(series.state, 'active'));
+const runsFor = (studentId: SQLWrapper | string) => and(eq(series.studentId, studentId), eq(series.state, 'active'));
+
+const findRunning = prepared((db) =>
+  db
+    .select({ tutorId: series.tutorId })
+    .from(series)
+    .where(runsFor(param('id'))),
+);
 
 async function redeemCode(tx: Transaction, parent: Caller, linkCode: string) {
   const { studentId, running } = await readLocked(
     tx,
     async () => {
       const id = await studentWithCode(tx, linkCode);
-      return {
-        studentId: id,
-        running: await tx.db.select({ tutorId: series.tutorId }).from(series).where(runsFor(id)),
-      };
+      return { studentId: id, running: await findRunning(tx, { id }) };
     },
     (state) => [parent.id, state.studentId, ...state.running.map(({ tutorId }) => tutorId)],
   );

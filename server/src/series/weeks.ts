@@ -1,14 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { terms, type WeekOutcome } from '@chalkhour/contract';
-import { eq } from 'drizzle-orm';
-import { savePlan } from '../lessons/book';
+import { savePlan, whoAndWhat } from '../lessons/book';
 import { asOffered } from '../lessons/offered';
 import { planLessons, requireShownCost, toQuote, type Plan, type Wish } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
-import { only } from '../platform/database';
+import { statement } from '../platform/database';
 import { raise, type Refusal } from '../platform/refusal';
 import { dateOf, daysAfter, type Day } from '../platform/time';
 import { wallClock } from '../platform/zones';
-import { series, type Lesson } from '../schema';
+import type { Lesson } from '../schema';
 import { requireCalendar } from '../slots/calendar';
 import { announceMisses, shortDatesOf } from './misses';
 import { objectionToOverlap } from './overlap';
@@ -69,22 +69,26 @@ type PlannedWeeks = Awaited<ReturnType<typeof planWeeks>>;
 
 export const quoteWeeks = (ctx: Context, { plan, objected }: PlannedWeeks) => toQuote(plan, objected, ctx.now);
 
+const setRunning = statement(`
+  insert into series (id, student_id, tutor_id, payer_id, booked_by_id, subject, level, location, duration_min,
+    start_min, first_date, next_date, next_generate_date, short_dates, created_at, state)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, 'active')
+  on conflict (id) do update set payer_id = $4, booked_by_id = $5, subject = $6, level = $7, location = $8, start_min = $10,
+    first_date = $11, next_date = $12, next_generate_date = $13, short_dates = $14, state = 'active', misses = 0`);
+
 /** Sets the series running, books its weeks and gives their ids. */
 export async function saveWeeks(
   tx: Transaction,
-  { plan, objected, seriesId, names, timing }: PlannedWeeks,
+  { plan, objected, seriesId = randomUUID(), names, timing }: PlannedWeeks,
   expectedCost?: number,
 ) {
   requireShownCost(plan, expectedCost);
   raise(objected);
-  const running = { ...plan.wish, ...timing, state: 'active' as const, misses: 0, shortDates: shortDatesOf(plan) };
-  const saving = seriesId
-    ? tx.db.update(series).set(running).where(eq(series.id, seriesId)).returning({ id: series.id })
-    : tx.db
-        .insert(series)
-        .values({ ...running, createdAt: tx.now })
-        .returning({ id: series.id });
-  const lessonIds = await savePlan(tx, plan, only(await saving).id);
+  const when = [timing.startMin, timing.firstDate, timing.nextDate, timing.nextGenerateDate];
+  const [, lessonIds] = await Promise.all([
+    setRunning(tx, seriesId, ...whoAndWhat(plan.wish), ...when, JSON.stringify(shortDatesOf(plan)), tx.now),
+    savePlan(tx, plan, seriesId),
+  ]);
   await announceMisses(tx, plan, names);
   return lessonIds;
 }
