@@ -116,3 +116,19 @@ test('the last parent deletes a child who has no login', async ({ agency }) => {
   expect((await parent.api.listChildren()).items).toMatchObject([{ id: child.id }]);
   expect(await parent.api.getWallet()).toEqual({ available: 120, held: 0 });
 });
+
+test("a deleted student's notes and messages go from the replies kept for repeats, and no others", async ({
+  agency,
+}) => {
+  const { child, tutor, lesson } = await afterLesson(agency);
+  await tutor.api.saveNote({ id: lesson.id, text: 'Struggles with fractions' }, 'note');
+  await tutor.api.sendMessage({ id: lesson.threadId, text: 'Bring a ruler' }, 'message');
+  await tutor.api.readThread({ id: lesson.threadId }, 'no reply');
+  await tutor.api.updateMe({ pushOn: false }, 'own');
+  await child.api.deleteAccount({ password: child.password });
+  const keys = ['note', 'message', 'no reply', 'own'];
+  expect(await agency.sql('select key from remembered_answers where key = any ($1) order by key', keys)).toEqual([
+    { key: 'no reply' },
+    { key: 'own' },
+  ]);
+});

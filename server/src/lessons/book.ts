@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Parsed } from '@chalkhour/contract';
 import { bookingParty, lockBookingParty } from '../families/family';
 import { say } from '../notices/phrases';
@@ -11,8 +10,8 @@ import { requireCalendar } from '../slots/calendar';
 import { placeHold } from '../wallet/post';
 import { announce, describe } from './announce';
 import { asOffered } from './offered';
-import { objectionToFirst, planLessons, requireShownCost, toQuote, type Plan, type Wish } from './plan';
-import { readLesson } from './records';
+import { objectionToFirst, planLessons, readMeans, requireShownCost, toQuote, type Plan, type Wish } from './plan';
+import { AGENCY, readLesson } from './records';
 import { showLesson } from './show';
 
 /** In the order that lessons and series are inserted with. */
@@ -27,50 +26,47 @@ const insertLesson = statement(`
     starts_at, ends_at, cost_credits, series_id, series_date, created_at, revised_at, id, thread_id)
   values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $14, $15, (table known union all table opened))`);
 
-/** Books what a plan found bookable, each lesson with its hold, and gives their ids. */
+/** Books what a plan found bookable, each lesson with its hold. */
 export function savePlan(tx: Transaction, { wish, dates, costCredits }: Plan, seriesId?: string) {
   const { tutorId, payerId, durationMin } = wish;
-  return Promise.all(
-    dates
-      .filter(({ outcome }) => outcome === 'booked')
-      .map(async ({ start, seriesDate }) => {
-        const id = randomUUID();
-        await Promise.all([
-          insertLesson(
-            tx,
-            ...whoAndWhat(wish),
-            start,
-            minutesAfter(start, durationMin),
-            costCredits,
-            seriesId,
-            seriesDate,
-            tx.now,
-            id,
-          ),
-          placeHold(tx, { id, payerId, tutorId, costCredits }),
-        ]);
-        return id;
-      }),
-  );
+  const saving = dates
+    .filter(({ outcome }) => outcome === 'booked')
+    .flatMap(({ id, start, seriesDate }) => {
+      const end = minutesAfter(start, durationMin);
+      return [
+        insertLesson(tx, ...whoAndWhat(wish), start, end, costCredits, seriesId, seriesDate, tx.now, id),
+        placeHold(tx, { id, payerId, tutorId, costCredits }),
+      ];
+    });
+  return Promise.all(saving);
 }
 
-export async function announceBooked(tx: Transaction, viewer: Viewer, lessonId: string, what = 'Lesson booked for') {
-  const lesson = await readLesson(tx, viewer, lessonId);
-  await announce(tx, lesson, {
-    kind: 'booked',
-    except: viewer.id,
-    title: say`${what} ${lesson.start}`,
-    body: say`${describe(lesson)}.`,
-  });
+/** Tells of a plan's first lesson, and shows it. */
+export async function announceBooked(
+  tx: Transaction,
+  viewer: Viewer,
+  { wish, tutorName, dates }: Plan,
+  what = 'Lesson booked for',
+) {
+  const { id, start } = only(dates);
+  const booked = { ...wish, id, tutorName };
+  const news = { title: say`${what} ${start}`, body: say`${describe(booked)}.` };
+  const [lesson] = await Promise.all([
+    readLesson(tx, AGENCY, id),
+    announce(tx, booked, { kind: 'booked', except: viewer.id, ...news }),
+  ]);
   return showLesson(tx, viewer, lesson);
 }
+
+export const saveAndAnnounce = async (tx: Transaction, viewer: Viewer, plan: Plan, seriesId?: string) =>
+  (await Promise.all([savePlan(tx, plan, seriesId), announceBooked(tx, viewer, plan)]))[1];
 
 type Request = Parsed<'createBooking'>;
 
 async function planOne(ctx: Context, request: Request & Wish) {
   const start = new Date(request.start);
-  const calendar = await requireCalendar(ctx, request.tutorId, start);
-  return planLessons(ctx, asOffered(request, calendar), [{ start }], { calendar });
+  const [calendar, means] = await Promise.all([requireCalendar(ctx, request.tutorId, start), readMeans(ctx, request)]);
+  return planLessons(ctx, asOffered(request, calendar), [{ start }], { calendar, means });
 }
 
 export async function quoteLesson(ctx: Context, viewer: Viewer, request: Request) {
@@ -83,5 +79,5 @@ export async function bookLesson(tx: Transaction, viewer: Viewer, request: Reque
   const plan = await planOne(tx, { ...request, ...party });
   requireShownCost(plan, request.expectedCost);
   raise(objectionToFirst(plan, tx.now));
-  return announceBooked(tx, viewer, only(await savePlan(tx, plan)));
+  return saveAndAnnounce(tx, viewer, plan);
 }

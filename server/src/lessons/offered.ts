@@ -16,7 +16,5 @@ export function asOffered(wish: Wish, tutor: Calendar): Wish {
     if (!match) throw badField(field, `${tutor.name} does not offer "${wish[field]}"`);
     return match;
   };
-  const { studentId, tutorId, payerId, bookedById, durationMin } = wish;
-  const [subject, level, location] = [spelt('subject'), spelt('level'), spelt('location')];
-  return { studentId, tutorId, payerId, bookedById, durationMin, subject, level, location };
+  return { ...wish, subject: spelt('subject'), level: spelt('level'), location: spelt('location') };
 }

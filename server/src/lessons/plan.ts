@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { counted, lessonCost, terms, type Quote, type WeekOutcome } from '@chalkhour/contract';
 import { usageAround } from '../families/allowance';
 import type { Context } from '../platform/context';
@@ -16,7 +17,7 @@ import { freeUntil, isFreeToCancel } from './rules';
 export type Wish = Pick<
   Lesson,
   'studentId' | 'tutorId' | 'payerId' | 'bookedById' | 'subject' | 'level' | 'location' | 'durationMin'
->;
+> & { studentName: string };
 
 export interface WantedDate {
   start: Date;
@@ -27,7 +28,9 @@ export interface WantedDate {
 
 export interface Plan {
   wish: Wish;
-  dates: (WantedDate & { outcome: WeekOutcome })[];
+  tutorName: string;
+  /** Each with the id that its lesson would have. */
+  dates: (WantedDate & { id: string; outcome: WeekOutcome })[];
   costCredits: number;
   available: number;
 }
@@ -38,12 +41,24 @@ interface Circumstances {
   replacing?: Lesson[];
   /** The tutor's present rate, unless given. */
   costCredits?: number;
+  /** If they have been read already. */
+  means?: Means;
 }
 
-const findMeans = statement<{ available: number; monthlyLimit: number | null; lessons: Span[] }>(`
+interface Means {
+  available: number;
+  monthlyLimit: number | null;
+  lessons: Span[];
+}
+
+const findMeans = statement<Means>(`
   select available, ${spansWhere('student_id = $2 and starts_at > $4')} as lessons,
     (select monthly_limit from students where user_id = $2 and user_id = $3 and delegated_by is not null) as "monthlyLimit"
   from wallets where account_id = $1`);
+
+/** The family's side of a plan: the payer's credits, and the student's limit and other lessons. */
+export const readMeans = async (ctx: Context, { payerId, studentId, bookedById }: Wish) =>
+  only(await findMeans(ctx, payerId, studentId, bookedById, minutesAfter(ctx.now, -terms.longestLessonMin)));
 
 /** Decides, for a booking, a series week and a move alike, which dates can be had and at what cost. It saves nothing. */
 export async function planLessons(
@@ -54,9 +69,7 @@ export async function planLessons(
 ): Promise<Plan> {
   const { studentId, payerId, durationMin } = wish;
   const { calendar, replacing = [], costCredits = lessonCost(calendar.ratePerHour, durationMin) } = circumstances;
-  const means = only(
-    await findMeans(ctx, payerId, studentId, wish.bookedById, minutesAfter(ctx.now, -terms.longestLessonMin)),
-  );
+  const means = circumstances.means ?? (await readMeans(ctx, wish));
   const diary = { ...calendar, lessons: without(calendar.lessons, replacing) };
   const studentBusy = without(means.lessons, replacing);
   const costOf = (which: (lesson: Lesson) => boolean) =>
@@ -95,9 +108,10 @@ export async function planLessons(
   }
 
   const dates: Plan['dates'] = [];
-  for (const date of wanted) dates.push({ ...date, outcome: date.outcome ?? (await decide(date.start)) });
+  for (const { start, seriesDate, outcome } of wanted)
+    dates.push({ id: randomUUID(), start, seriesDate, outcome: outcome ?? (await decide(start)) });
   const allowed = months.length > 0 ? months.reduce((sum, { room }) => sum + room, 0) : Infinity;
-  return { wish, dates, costCredits, available: Math.min(available, allowed) };
+  return { wish, tutorName: calendar.name, dates, costCredits, available: Math.min(available, allowed) };
 }
 
 const slotTaken = conflict('slot_taken', 'Slot no longer available');

@@ -20,10 +20,12 @@ import {
 } from '../schema';
 
 const deleteAnswers = statement(`
-  delete from remembered_answers where user_id = any ($2) and (
-    $1::uuid::text in (answer ->> 'id', answer ->> 'studentId')
-    or answer ->> 'bookingId' in (select id::text from bookings where student_id = $1)
-    or answer ->> 'threadId' in (select id::text from threads where student_id = $1))`);
+  delete from remembered_answers where user_id = any ((select $2::uuid[])::uuid[]) and (
+    select $1::uuid::text in (about.id, "studentId") or $1 in (
+      (select student_id from bookings where bookings.id = "bookingId"),
+      (select student_id from threads where threads.id = "threadId"))
+    from json_to_record(case when json_typeof(answer) = 'object' then answer end)
+      about (id text, "studentId" text, "bookingId" uuid, "threadId" uuid))`);
 
 /** Replies kept for repeated requests must not outlive their reader's right to see the student. */
 export const forgetAnswersAbout = (tx: Transaction, studentId: string, readerIds: string[]) =>

@@ -3,15 +3,13 @@ import { and, eq } from 'drizzle-orm';
 import { tellFamily } from '../families/announce';
 import { childRules } from '../families/children';
 import { ownFamily, type Family } from '../families/family';
-import { noLinkCode } from '../families/linkCodes';
 import { isFreeToCancel } from '../lessons/rules';
 import { addressing, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
-import { param } from '../platform/database';
+import { param, statement } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { readLocked } from '../platform/locks';
 import { found, raise } from '../platform/refusal';
-import { links, students } from '../schema';
 import { commitmentsWhere, costOfLeaving, peopleCommitted, unwind } from './commitments';
 import { forgetAnswersAbout } from './erase';
 
@@ -33,26 +31,23 @@ export async function previewUnlink(ctx: Context, parent: Pick<Viewer, 'id'>, { 
   return { ...costOfLeaving(undone), goingAhead };
 }
 
-export async function dropLink(
-  tx: Transaction,
-  parentId: string,
-  { studentId, studentName, parents, delegatedBy }: Family,
-) {
+// The parent may know the present code, and must not come back by it. A limit goes with the last parent.
+const forgetParent = statement(`
+  update students set link_code = null, link_code_expires_at = null, delegated_by = nullif(delegated_by, $2),
+    monthly_limit = case when not $3 then monthly_limit end
+  where user_id = $1`);
+const deleteLink = statement('delete from links where student_id = $1 and parent_id = $2');
+
+export async function dropLink(tx: Transaction, parentId: string, { studentId, studentName, parents }: Family) {
   const { name } = found(
     parents.find(({ id }) => id === parentId),
     'link',
   );
-  await tx.db
-    .update(students)
-    .set({
-      // The parent may know the present code, and must not come back by it.
-      ...noLinkCode,
-      ...(delegatedBy === parentId && { delegatedBy: null }),
-      ...(parents.length === 1 && { monthlyLimit: null }),
-    })
-    .where(eq(students.userId, studentId));
-  await tx.db.delete(links).where(and(eq(links.studentId, studentId), eq(links.parentId, parentId)));
-  await forgetAnswersAbout(tx, studentId, [parentId]);
+  await Promise.all([
+    forgetParent(tx, studentId, parentId, parents.length === 1),
+    deleteLink(tx, studentId, parentId),
+    forgetAnswersAbout(tx, studentId, [parentId]),
+  ]);
   await tellFamily(
     tx,
     studentId,

@@ -92,7 +92,12 @@ const MOST_ATTEMPTS = 20;
 // Drizzle's own transactions make a new session each time, which would lose the prepared queries.
 const sessions = new WeakMap<pg.PoolClient, Database>();
 
-export async function transact<Result>(ctx: Context, work: (tx: Transaction) => Promise<Result>) {
+/** `finish` is one last statement, which shares the commit's round trip. If it fails, the commit rolls back. */
+export async function transact<Result>(
+  ctx: Context,
+  work: (tx: Transaction) => Promise<Result>,
+  finish?: (tx: Transaction, result: Result) => Promise<unknown> | undefined,
+) {
   const client = await ctx.pool.connect();
   let db = sessions.get(client);
   if (!db) sessions.set(client, (db = wrap(client)));
@@ -100,8 +105,9 @@ export async function transact<Result>(ctx: Context, work: (tx: Transaction) => 
   try {
     for (let attempt = 1; ; attempt++) {
       try {
-        const [, result] = await Promise.all([client.query('begin'), work({ inTransaction: true, ...ctx, db })]);
-        await client.query('commit');
+        const tx: Transaction = { inTransaction: true, ...ctx, db };
+        const [, result] = await Promise.all([client.query('begin'), work(tx)]);
+        await Promise.all([finish?.(tx, result), client.query('commit')]);
         return result;
       } catch (error) {
         await client.query('rollback').catch(() => (broken = true));

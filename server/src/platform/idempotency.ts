@@ -36,15 +36,18 @@ export async function recall<Answer>(ctx: Context, { sessionId, request }: Calle
 }
 
 /** Runs a user's write in one transaction, and at most once for each request key. */
-export const writeOnce = <Answer>(ctx: Context, caller: Caller, write: (tx: Transaction) => Promise<Answer>) =>
-  transact(ctx, async (tx) => {
-    const [, earlier] = await Promise.all([lockCaller(tx, caller.id), recall<Answer>(tx, caller)]);
-    if (earlier) return earlier.answer;
-    const answer = await write(tx);
-    const { request } = caller;
-    if (request) await remember(tx, caller.id, request.key, request.fingerprint, JSON.stringify(answer), tx.now);
-    return answer;
-  });
+export async function writeOnce<Answer>(ctx: Context, caller: Caller, write: (tx: Transaction) => Promise<Answer>) {
+  const outcome = await transact(
+    ctx,
+    async (tx): Promise<{ answer: Answer; fresh?: Caller['request'] }> => {
+      const [, earlier] = await Promise.all([lockCaller(tx, caller.id), recall<Answer>(tx, caller)]);
+      return earlier ?? { answer: await write(tx), fresh: caller.request };
+    },
+    (tx, { answer, fresh }) =>
+      fresh && remember(tx, caller.id, fresh.key, fresh.fingerprint, JSON.stringify(answer), tx.now),
+  );
+  return outcome.answer;
+}
 
 /** Makes a route's handler of an action. */
 export const atomic =

@@ -9,17 +9,10 @@ import type { Context, Transaction } from '../platform/context';
 import type { Caller, Viewer } from '../platform/handlers';
 import { conflict } from '../platform/refusal';
 import { announceSeries } from './announce';
-import {
-  alreadyDecided,
-  lockWithLessons,
-  readSeries,
-  readWithLessons,
-  startOn,
-  type SeriesWithLessons,
-} from './records';
+import { alreadyDecided, lockWithLessons, readWithLessons, startOn, type SeriesWithLessons } from './records';
 import { showSeries } from './show';
 import { unskip } from './skips';
-import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
+import { asRunning, planWeeks, quoteWeeks, saveWeeks } from './weeks';
 
 async function planChange(
   ctx: Context,
@@ -55,11 +48,11 @@ export const quoteChange = async (ctx: Context, viewer: Viewer, change: Parsed<'
   quoteWeeks(ctx, await planChange(ctx, viewer, await readWithLessons(ctx, viewer, change.id), change));
 
 export async function changeSeries(tx: Transaction, caller: Caller, change: Parsed<'changeSeries'>) {
-  const planned = await planChange(tx, caller, await lockWithLessons(tx, caller, change.id), change);
-  await releaseAll(tx, planned.replacing);
-  await saveWeeks(tx, planned, change.expectedCost);
+  const standing = await lockWithLessons(tx, caller, change.id);
+  const planned = await planChange(tx, caller, standing, change);
+  await Promise.all([releaseAll(tx, planned.replacing), saveWeeks(tx, planned, change.expectedCost)]);
 
-  const weekly = await unskip(tx, await readSeries(tx, caller, change.id), planned.timing.firstDate);
+  const weekly = await unskip(tx, asRunning(standing.weekly, planned), planned.timing.firstDate);
   const body = say`${describe(weekly)}. ${caller.name} changed its time for the lessons from ${dayOnly(new Date(change.from))} on.`;
   await announceSeries(tx, weekly, 'moved', say`Weekly lesson moves to ${new Date(change.start)}`, body, caller.id);
   return showSeries(tx, caller, weekly);

@@ -30,7 +30,7 @@ async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<Se
   const decided = alreadyDecided({ weekly, lessons: await standingLessons(tx, weekly.id) }, day);
   const plan = await planLessons(tx, weekly, [{ start, seriesDate: weekly.nextDate, outcome: decided }], { calendar });
   await savePlan(tx, plan, weekly.id);
-  await announceMisses(tx, plan, weekly);
+  await announceMisses(tx, plan);
 
   const { outcome } = only(plan.dates);
   if (outcome === 'blocked') await announceTutorAway(tx, weekly, start);

@@ -19,11 +19,7 @@ export const isMiss = (outcome: WeekOutcome) => outcome in reasons;
 export const shortDatesOf = ({ dates }: Plan) =>
   dates.flatMap(({ outcome, seriesDate }) => (outcome === 'credits_short' && seriesDate ? [seriesDate] : []));
 
-export async function announceMisses(
-  tx: Transaction,
-  { wish, dates }: Plan,
-  names: Pick<SeriesRecord, 'studentName' | 'tutorName'>,
-) {
+export async function announceMisses(tx: Transaction, { wish, tutorName, dates }: Plan) {
   for (const { start, outcome } of dates) {
     const reason = reasons[outcome];
     if (!reason) continue;
@@ -32,7 +28,7 @@ export async function announceMisses(
       about: wish.studentId,
       to: [wish.payerId, wish.studentId],
       title: say`Weekly lesson on ${dayOnly(start)} could not be booked`,
-      body: say`${describe({ ...wish, ...names })}. ${reason}`,
+      body: say`${describe({ ...wish, tutorName })}. ${reason}`,
       target: { kind: outcome === 'credits_short' ? 'balance' : 'schedule' },
     });
   }

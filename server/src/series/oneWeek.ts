@@ -1,4 +1,4 @@
-import { announceBooked, savePlan } from '../lessons/book';
+import { saveAndAnnounce } from '../lessons/book';
 import { objections, planLessons, requireShownCost } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/database';
@@ -20,5 +20,5 @@ export async function bookWeek(tx: Transaction, viewer: Viewer, wish: SeriesReco
   const plan = await planWeek(date);
   requireShownCost(plan, shownCost);
   raise(objections[only(plan.dates).outcome]);
-  return announceBooked(tx, viewer, only(await savePlan(tx, plan, wish.id)));
+  return saveAndAnnounce(tx, viewer, plan, wish.id);
 }

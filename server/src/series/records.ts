@@ -47,7 +47,7 @@ const findSeries = prepared((db) =>
   selectSeries(db).where(and(eq(series.id, param('id')), concerns(series, param('userId')))),
 );
 
-export const readSeries = async (ctx: Context, viewer: Viewer, id: string) =>
+const readSeries = async (ctx: Context, viewer: Viewer, id: string) =>
   found((await findSeries(ctx, { id, userId: seeingAs(viewer) }))[0], 'weekly series');
 
 // By its week as well as its start, since a lesson may have been moved well ahead of its week.

@@ -10,16 +10,9 @@ import { dayOf, hoursAfter } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { announceSeries } from './announce';
 import { isMiss } from './misses';
-import {
-  alreadyDecided,
-  lockWithLessons,
-  nextStartAfter,
-  readSeries,
-  readWithLessons,
-  type SeriesWithLessons,
-} from './records';
+import { alreadyDecided, lockWithLessons, nextStartAfter, readWithLessons, type SeriesWithLessons } from './records';
 import { seriesRules, showSeries } from './show';
-import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
+import { asRunning, planWeeks, quoteWeeks, saveWeeks } from './weeks';
 
 /** A series that misses every week would only keep its slot from others. */
 function objectionToAllMissed({ dates }: Plan) {
@@ -50,8 +43,10 @@ export const quoteResume = async (ctx: Context, viewer: Viewer, { id }: Parsed<'
   quoteWeeks(ctx, await planResume(ctx, viewer, await readWithLessons(ctx, viewer, id)));
 
 export async function resumeSeries(tx: Transaction, caller: Caller, { id, expectedCost }: Parsed<'resumeSeries'>) {
-  await saveWeeks(tx, await planResume(tx, caller, await lockWithLessons(tx, caller, id)), expectedCost);
-  const weekly = await readSeries(tx, caller, id);
+  const standing = await lockWithLessons(tx, caller, id);
+  const planned = await planResume(tx, caller, standing);
+  await saveWeeks(tx, planned, expectedCost);
+  const weekly = asRunning(standing.weekly, planned);
   await announceSeries(
     tx,
     weekly,

@@ -3,7 +3,6 @@ import { bookingParty, lockBookingParty } from '../families/family';
 import { announceBooked } from '../lessons/book';
 import { objectionToFirst } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
-import { only } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { planWeeks, quoteWeeks, saveWeeks } from './weeks';
 
@@ -17,6 +16,7 @@ export const quoteSeries = async (ctx: Context, viewer: Viewer, request: Request
 
 export async function startSeries(tx: Transaction, viewer: Viewer, request: Request) {
   const party = await lockBookingParty(tx, viewer, request.studentId, [request.tutorId]);
-  const lessonIds = await saveWeeks(tx, await planStart(tx, request, party), request.expectedCost);
-  return announceBooked(tx, viewer, only(lessonIds), 'Weekly lesson booked from');
+  const planned = await planStart(tx, request, party);
+  await saveWeeks(tx, planned, request.expectedCost);
+  return announceBooked(tx, viewer, planned.plan, 'Weekly lesson booked from');
 }

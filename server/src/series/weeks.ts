@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { terms, type WeekOutcome } from '@chalkhour/contract';
 import { savePlan, whoAndWhat } from '../lessons/book';
 import { asOffered } from '../lessons/offered';
-import { planLessons, requireShownCost, toQuote, type Plan, type Wish } from '../lessons/plan';
+import { planLessons, readMeans, requireShownCost, toQuote, type Plan, type Wish } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
 import { statement } from '../platform/database';
 import { raise, type Refusal } from '../platform/refusal';
@@ -12,10 +12,11 @@ import type { Lesson } from '../schema';
 import { requireCalendar } from '../slots/calendar';
 import { announceMisses, shortDatesOf } from './misses';
 import { objectionToOverlap } from './overlap';
+import type { SeriesRecord } from './records';
 
 /** A series being started, resumed or changed. */
 interface Opening {
-  wish: Wish & { studentName: string };
+  wish: Wish;
   start: Date;
   /** Which outcomes keep it from going ahead. */
   objectTo(plan: Plan, now: Date): Refusal | undefined;
@@ -28,7 +29,10 @@ interface Opening {
 
 export async function planWeeks(ctx: Context, opening: Opening) {
   const { start, seriesId, weeks = terms.seriesWeeksAhead, replacing } = opening;
-  const { reserved, ...tutor } = await requireCalendar(ctx, opening.wish.tutorId, start, daysAfter(start, 7 * weeks));
+  const [{ reserved, ...tutor }, means] = await Promise.all([
+    requireCalendar(ctx, opening.wish.tutorId, start, daysAfter(start, 7 * weeks)),
+    readMeans(ctx, opening.wish),
+  ]);
   const calendar = { ...tutor, reserved: reserved.filter(({ id }) => id !== seriesId) };
   const wish = asOffered(opening.wish, calendar);
   const clock = wallClock(calendar.timezone);
@@ -43,7 +47,7 @@ export async function planWeeks(ctx: Context, opening: Opening) {
       outcome: opening.decided?.(day, index),
     };
   });
-  const plan = await planLessons(ctx, wish, wanted, { calendar, replacing });
+  const plan = await planLessons(ctx, wish, wanted, { calendar, replacing, means });
   const firstDate = dateOf(firstDay);
   const objected =
     opening.objectTo(plan, ctx.now) ??
@@ -61,7 +65,6 @@ export async function planWeeks(ctx: Context, opening: Opening) {
     plan,
     objected,
     seriesId,
-    names: { studentName: opening.wish.studentName, tutorName: calendar.name },
     timing: { startMin, firstDate, nextDate: dateOf(firstDay + 7 * weeks), nextGenerateDate },
   };
 }
@@ -76,19 +79,26 @@ const setRunning = statement(`
   on conflict (id) do update set payer_id = $4, booked_by_id = $5, subject = $6, level = $7, location = $8, start_min = $10,
     first_date = $11, next_date = $12, next_generate_date = $13, short_dates = $14, state = 'active', misses = 0`);
 
-/** Sets the series running, books its weeks and gives their ids. */
+/** Sets the series running, and books its weeks. */
 export async function saveWeeks(
   tx: Transaction,
-  { plan, objected, seriesId = randomUUID(), names, timing }: PlannedWeeks,
+  { plan, objected, seriesId = randomUUID(), timing }: PlannedWeeks,
   expectedCost?: number,
 ) {
   requireShownCost(plan, expectedCost);
   raise(objected);
   const when = [timing.startMin, timing.firstDate, timing.nextDate, timing.nextGenerateDate];
-  const [, lessonIds] = await Promise.all([
+  await Promise.all([
     setRunning(tx, seriesId, ...whoAndWhat(plan.wish), ...when, JSON.stringify(shortDatesOf(plan)), tx.now),
     savePlan(tx, plan, seriesId),
   ]);
-  await announceMisses(tx, plan, names);
-  return lessonIds;
+  await announceMisses(tx, plan);
 }
+
+/** A series as saving those weeks leaves it. */
+export const asRunning = (weekly: SeriesRecord, { plan, timing }: PlannedWeeks): SeriesRecord => ({
+  ...weekly,
+  ...plan.wish,
+  ...timing,
+  state: 'active',
+});
