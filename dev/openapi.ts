@@ -64,7 +64,7 @@ export async function openApiDocument() {
   }
   const document = {
     openapi: '3.1.0',
-    info: { title: 'Chalkhour API', version: '1.0.0' },
+    info: { title: 'Chalkhour API', version: '1.1.0' },
     security: [{ session: [] }],
     paths,
     components: {
