@@ -50,17 +50,17 @@ function prepareList({ which, latestFirst }: List, scope: Scope) {
   const [direction, beyond] = latestFirst ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
   // A limit that the planner cannot see makes it follow the index, rather than fetch every match and sort.
   const firstPage = sql`order by starts_at ${direction}, listed.id ${direction} limit (select ${sql.raw(`${PAGE_PROBE}`)})`;
-  const pageOf = (whose: SQL) => sql`(
+  const selectPage = (whose: SQL) => sql`(
     select * from bookings listed
     where ${whose} and ${which} and (starts_at, id) ${beyond} (${instantParam('start')}, ${param('id')}) ${firstPage})`;
 
   const pages: Record<Scope, SQL> = {
-    tutor: pageOf(sql`tutor_id = ${userId}`),
+    tutor: selectPage(sql`tutor_id = ${userId}`),
     // `coalesce` keeps the tutor's much longer index out of it.
-    pupil: pageOf(sql`student_id = ${studentId} and coalesce(tutor_id = ${userId}, false)`),
+    pupil: selectPage(sql`student_id = ${studentId} and coalesce(tutor_id = ${userId}, false)`),
     // A page from each child's index, merged.
     family: sql`(select listed.* from unnest(${selfAndChildren(userId)}) child,
-      lateral ${pageOf(sql`student_id = child and coalesce(child = ${studentId}, true)`)} listed ${firstPage})`,
+      lateral ${selectPage(sql`student_id = child and coalesce(child = ${studentId}, true)`)} listed ${firstPage})`,
   };
   return prepareLessons(undefined, pages[scope]);
 }

@@ -3,8 +3,9 @@ import { peopleIn, prepareLessons } from '../lessons/records';
 import { cancellationNews, releaseAll } from '../lessons/settle';
 import { notify } from '../notices/notify';
 import type { Context, Transaction } from '../platform/context';
-import { instantParam, prepared, statement } from '../platform/database';
+import { instantParam, prepared } from '../platform/database';
 import { bookings, series } from '../schema';
+import { markEnded } from '../series/end';
 
 type Arrangement = typeof bookings | typeof series;
 
@@ -38,13 +39,11 @@ export const costOfLeaving = (commitments: Commitments) => ({
   series: commitments.series.filter(({ state }) => state === 'active').length,
 });
 
-const endSeries = statement(`update series set state = 'ended' where id = $1`);
-
 /** Ends the series, cancels the lessons with release and tells those in them why. */
 export async function unwind(tx: Transaction, commitments: Commitments, why: string, except?: string) {
   const [released] = await Promise.all([
     releaseAll(tx, commitments.lessons),
-    ...commitments.series.map(({ id }) => endSeries(tx, id)),
+    ...commitments.series.map(({ id }) => markEnded(tx, id)),
   ]);
   await notify(tx, ...released.map((lesson) => cancellationNews(lesson, why, except)));
 }

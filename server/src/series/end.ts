@@ -1,21 +1,22 @@
 import { counted, type Parsed } from '@chalkhour/contract';
-import { eq } from 'drizzle-orm';
 import { describe } from '../lessons/announce';
 import { isFreeToCancel } from '../lessons/rules';
 import { releaseAll } from '../lessons/settle';
 import { say } from '../notices/phrases';
 import type { Transaction } from '../platform/context';
+import { statement } from '../platform/database';
 import type { Caller } from '../platform/handlers';
 import { raise } from '../platform/refusal';
-import { series } from '../schema';
 import { announceSeries } from './announce';
 import { lockWithLessons } from './records';
 import { seriesRules, showSeries } from './show';
 
+export const markEnded = statement(`update series set state = 'ended' where id = $1`);
+
 export async function endSeries(tx: Transaction, caller: Caller, { id }: Parsed<'endSeries'>) {
   const { weekly, lessons } = await lockWithLessons(tx, caller, id);
   raise(seriesRules.end({ weekly, viewer: caller }));
-  await tx.db.update(series).set({ state: 'ended' }).where(eq(series.id, id));
+  await markEnded(tx, id);
   const released = await releaseAll(
     tx,
     lessons.filter((lesson) => isFreeToCancel(lesson, tx.now)),

@@ -14,7 +14,7 @@ import { series, tutors } from '../schema';
 import { noNoticeOrGap, requireCalendar } from '../slots/calendar';
 import { announceSeries } from './announce';
 import { announceMisses, announceTutorAway, isMiss, shortDatesOf } from './misses';
-import { alreadyDecided, selectSeries, standingLessons, type SeriesRecord } from './records';
+import { alreadyDecided, selectSeries, standingLessons, startOn, type SeriesRecord } from './records';
 
 const MISSES_THAT_STOP = 2;
 
@@ -22,9 +22,8 @@ const isDue = ({ nextGenerateDate, timezone }: Pick<SeriesRecord, 'nextGenerateD
   nextGenerateDate <= wallClock(timezone).dateAt(now);
 
 async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<SeriesRecord> {
-  const clock = wallClock(weekly.timezone);
   const day = dayOf(weekly.nextDate);
-  const start = clock.instantAt(day, weekly.startMin);
+  const start = startOn(weekly, weekly.nextDate);
   // Active series never overlap, so the only reservation on this time is the series' own.
   const calendar = { ...(await requireCalendar(tx, weekly.tutorId, start)), ...noNoticeOrGap, reserved: [] };
   const decided = alreadyDecided({ weekly, lessons: await standingLessons(tx, weekly.id) }, day);
@@ -35,7 +34,7 @@ async function decideNextWeek(tx: Transaction, weekly: SeriesRecord): Promise<Se
   const { outcome } = only(plan.dates);
   if (outcome === 'blocked') await announceTutorAway(tx, weekly, start);
   const misses = outcome === 'booked' ? 0 : weekly.misses + Number(isMiss(outcome));
-  const today = clock.dateAt(tx.now);
+  const today = wallClock(weekly.timezone).dateAt(tx.now);
   return {
     ...weekly,
     misses,

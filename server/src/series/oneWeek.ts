@@ -1,5 +1,5 @@
 import { saveAndAnnounce } from '../lessons/book';
-import { objections, planLessons, requireShownCost } from '../lessons/plan';
+import { objections, planLessons, readMeans, requireShownCost } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
@@ -9,9 +9,12 @@ import { startOn, type SeriesRecord } from './records';
 
 /** Plans weeks of a series that have no lesson, one at a time. They lie between the dates given. */
 export async function weekPlanner(ctx: Context, wish: SeriesRecord, from: string, to = from) {
-  const calendar = await requireCalendar(ctx, wish.tutorId, startOn(wish, from), startOn(wish, to));
+  const [calendar, means] = await Promise.all([
+    requireCalendar(ctx, wish.tutorId, startOn(wish, from), startOn(wish, to)),
+    readMeans(ctx, wish),
+  ]);
   return (seriesDate: string) =>
-    planLessons(ctx, wish, [{ start: startOn(wish, seriesDate), seriesDate }], { calendar });
+    planLessons(ctx, wish, [{ start: startOn(wish, seriesDate), seriesDate }], { calendar, means });
 }
 
 /** Books a week that the series has passed over. */

@@ -12,7 +12,7 @@ import { dateOf, dayOf, daysAfter } from '../platform/time';
 import { latestDateAnywhere, wallClock } from '../platform/zones';
 import { series } from '../schema';
 import { isSkipped } from '../slots/freeTime';
-import { selectSeries, weeklyCost, type SeriesRecord } from './records';
+import { selectSeries, startOn, weeklyCost, type SeriesRecord } from './records';
 
 const WEEKS_FORESEEN = 8;
 const WARNING_DAYS = 7;
@@ -37,8 +37,7 @@ function firstShortWeek(running: SeriesRecord[], available: number) {
   for (const { weekly, due, day } of weeks.sort((a, b) => a.due - b.due)) {
     if (weekly.blockedDates.includes(dateOf(day)) || isSkipped(weekly, day)) continue;
     left -= weeklyCost(weekly);
-    if (left < 0)
-      return { weekly, date: dateOf(due), start: wallClock(weekly.timezone).instantAt(day, weekly.startMin) };
+    if (left < 0) return { weekly, date: dateOf(due), start: startOn(weekly, dateOf(day)) };
   }
   return undefined;
 }
