@@ -6,7 +6,7 @@ import { fingerprint } from '../support/snapshot';
 import { callers } from './callers';
 import { household } from './household';
 import { refusalDue, requests } from './requests';
-import { secretsOf } from './secrets';
+import { givesAway, secretsOf } from './secrets';
 
 const home = household();
 const cells = routeNames.flatMap((route) => (requests[route] ?? []).map((request) => ({ route, ...request })));
@@ -56,7 +56,7 @@ test.for(Object.keys(callers))('%s does and learns all that they should, and no 
   }
 
   for (const [secret, readers] of secretsOf(home)) {
-    const telling = heard.filter(({ text }) => text.includes(secret)).map(({ route }) => route);
+    const telling = heard.filter(({ text }) => givesAway(text, secret)).map(({ route }) => route);
     if (readers.includes(caller)) expect.soft(telling, `routes that show ${secret}`).not.toEqual([]);
     else expect.soft(telling, `routes that leak ${secret}`).toEqual([]);
   }

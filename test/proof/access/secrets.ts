@@ -17,9 +17,12 @@ export const secretsOf = ({ parent, coParent, child, sibling, tutor, purchase, c
   [tutor.email, ['tutor', 'suspended tutor']],
   [`"${childsCode.linkCode}"`, ['managed child']],
   [purchase.paymentRef, payer],
-  // Wallet balances. Children see what is available to them.
-  [':555', [...payer, 'managed child', 'sibling']],
-  [':777', ['co-parent']],
+  // Wallet balances, matched whole, as a random id may hold any few digits. Children see what is available to them.
+  [/\b555,?\d{3}\b/, [...payer, 'managed child', 'sibling']],
+  [/\b777,?\d{3}\b/, ['co-parent']],
   // How every password hash begins.
   ['$2b$', []],
 ];
+
+export const givesAway = (text: string, secret: string | RegExp) =>
+  secret instanceof RegExp ? secret.test(text) : text.includes(secret);
