@@ -29,6 +29,8 @@ export const series = z.object({
   skippedDates: z.array(z.string()),
   /** Those still to come, and what bringing each back would hold now. A series that the app cached may lack them. */
   skippedWeeks: z.array(z.object({ date: z.string(), start: z.string(), costCredits: z.int() })).default([]),
+  /** Whether this user may take a break from it, and bring a skipped week back. */
+  skippable: z.boolean().default(false),
   actions: z.array(z.enum(['end', 'resume'])),
 });
 export type Series = z.infer<typeof series>;

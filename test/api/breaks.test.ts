@@ -67,6 +67,15 @@ test('a break covers the children that the user manages, or the one named', asyn
   expect(await comingStarts(child)).toEqual(weeks(0, 2, 3));
 });
 
+test('a series is skippable by whoever manages it', async ({ agency }) => {
+  const { parent, child } = await weekly(agency);
+  const skippable = () =>
+    Promise.all([parent, child].map(async ({ api }) => (await api.listSeries()).items[0].skippable));
+  expect(await skippable()).toEqual([true, false]);
+  await parent.api.updateChild({ id: child.id, delegated: true });
+  expect(await skippable()).toEqual([false, true]);
+});
+
 test("a break's dates are on the family's clock, and at most a year ahead", async ({ agency }) => {
   const { parent } = await weekly(agency);
   const wednesday = { from: '2027-03-03', to: '2027-03-03' };
@@ -123,4 +132,19 @@ test('a break outlasts a change of weekday, but for the week that the change pic
   await parent.api.takeBreak(away(2, 3));
   await parent.api.changeSeries({ id, from: tuesday(1), start: '2027-02-18T16:00:00Z' });
   expect(await skippedWeeks(parent)).toMatchObject([{ start: '2027-02-25T16:00:00.000Z' }]);
+});
+
+test('a skipped week stays free to others, and can come back, when the series moves later in the week', async ({
+  agency,
+}) => {
+  const { parent, tutor, id } = await weekly(agency);
+  const saturday = '2027-03-06T10:00:00.000Z';
+  await parent.api.takeBreak(away(4));
+  await parent.api.changeSeries({ id, from: tuesday(0), start: '2027-02-06T10:00:00Z' });
+  expect(await slotsOn(await agency.student(), tutor, '2027-03-06')).toContain(saturday);
+
+  await agency.advanceTo('2027-03-04T09:00:00Z');
+  expect(await skippedWeeks(parent)).toMatchObject([{ start: saturday }]);
+  agency.clock.set(monday(5));
+  expect(await skippedWeeks(parent)).toEqual([]);
 });

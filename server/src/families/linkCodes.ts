@@ -1,7 +1,7 @@
 import { limits, terms } from '@chalkhour/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context, Transaction } from '../platform/context';
-import { param, prepared } from '../platform/database';
+import { param, prepared, statement } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { conflict, raise, Refusal } from '../platform/refusal';
 import { randomCode } from '../platform/secrets';
@@ -9,7 +9,9 @@ import { hoursAfter } from '../platform/time';
 import { links, students } from '../schema';
 import { lockOwnFamily, type Family } from './family';
 
-export const noLinkCode = { linkCode: null, linkCodeExpiresAt: null };
+export const withdrawLinkCode = statement(
+  'update students set link_code = null, link_code_expires_at = null where user_id = $1',
+);
 
 export const noSeatLeft = ({ parents }: Family) =>
   parents.length >= terms.parentsPerChild
@@ -40,7 +42,8 @@ export async function studentWithCode(ctx: Context, linkCode: string) {
   throw new Refusal(404, 'bad_link_code', `${message}.`, { linkCode: message });
 }
 
-export async function addLink({ db, now }: Transaction, parentId: string, family: Family) {
+export async function addLink(tx: Transaction, parentId: string, family: Family) {
+  const { db, now } = tx;
   const { studentId, studentName, parents } = family;
   if (parents.some(({ id }) => id === parentId))
     throw conflict('already_linked', `${studentName} is already linked to you.`);
@@ -50,5 +53,5 @@ export async function addLink({ db, now }: Transaction, parentId: string, family
   }
   const freeSeat = sql`coalesce((select 3 - seat from links where student_id = ${studentId}), 1)`;
   await db.insert(links).values({ parentId, studentId, seat: freeSeat, createdAt: now });
-  await db.update(students).set(noLinkCode).where(eq(students.userId, studentId));
+  await withdrawLinkCode(tx, studentId);
 }

@@ -2,7 +2,7 @@ import type { Role } from '@chalkhour/contract';
 import { eq, inArray, or } from 'drizzle-orm';
 import { noResetCode } from '../accounts/credentials';
 import { endSessions } from '../accounts/sessions';
-import { noLinkCode } from '../families/linkCodes';
+import { withdrawLinkCode } from '../families/linkCodes';
 import type { Transaction } from '../platform/context';
 import { statement } from '../platform/database';
 import {
@@ -33,10 +33,8 @@ export const forgetAnswersAbout = (tx: Transaction, studentId: string, readerIds
 
 async function eraseStudent(tx: Transaction, id: string) {
   const { db } = tx;
-  await db
-    .update(students)
-    .set({ ...noLinkCode, level: null, delegatedBy: null, monthlyLimit: null })
-    .where(eq(students.userId, id));
+  await withdrawLinkCode(tx, id);
+  await db.update(students).set({ level: null, delegatedBy: null, monthlyLimit: null }).where(eq(students.userId, id));
   const parents = await db.delete(links).where(eq(links.studentId, id)).returning({ readerId: links.parentId });
   const ownThreads = await db
     .select({ id: threads.id, readerId: threads.tutorId })

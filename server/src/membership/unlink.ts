@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { tellFamily } from '../families/announce';
 import { childRules } from '../families/children';
 import { ownFamily, type Family } from '../families/family';
+import { withdrawLinkCode } from '../families/linkCodes';
 import { isFreeToCancel } from '../lessons/rules';
 import { addressing, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
@@ -31,10 +32,9 @@ export async function previewUnlink(ctx: Context, parent: Pick<Viewer, 'id'>, { 
   return { ...costOfLeaving(undone), goingAhead };
 }
 
-// The parent may know the present code, and must not come back by it. A limit goes with the last parent.
+// A limit goes with the last parent.
 const forgetParent = statement(`
-  update students set link_code = null, link_code_expires_at = null, delegated_by = nullif(delegated_by, $2),
-    monthly_limit = case when not $3 then monthly_limit end
+  update students set delegated_by = nullif(delegated_by, $2), monthly_limit = case when not $3 then monthly_limit end
   where user_id = $1`);
 const deleteLink = statement('delete from links where student_id = $1 and parent_id = $2');
 
@@ -46,6 +46,8 @@ export async function dropLink(tx: Transaction, parentId: string, { studentId, s
   await Promise.all([
     forgetParent(tx, studentId, parentId, parents.length === 1),
     deleteLink(tx, studentId, parentId),
+    // The parent may know the present code, and must not come back by it.
+    withdrawLinkCode(tx, studentId),
     forgetAnswersAbout(tx, studentId, [parentId]),
   ]);
   await tellFamily(

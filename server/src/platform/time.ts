@@ -28,4 +28,8 @@ export const weeklyFrom = (anchor: Day, earliest: Day): Day =>
   anchor + 7 * Math.max(0, Math.ceil((earliest - anchor) / 7));
 
 export const mondayOf = (day: Day): Day => day - weekdayOf(day) + 1;
-export const inWeekOf = (day: Day, date: string) => mondayOf(day) === mondayOf(dayOf(date));
+
+export function inWeekOf(day: Day) {
+  const [monday, sunday] = [dateOf(mondayOf(day)), dateOf(mondayOf(day) + 6)];
+  return (date: string) => monday <= date && date <= sunday;
+}

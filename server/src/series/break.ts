@@ -17,7 +17,7 @@ import { dateOf, dayOf } from '../platform/time';
 import { wallClock } from '../platform/zones';
 import { bookings } from '../schema';
 import { reservedDays } from '../slots/freeTime';
-import { daysCovering } from '../slots/windows';
+import { daysCovering, requireInOrder } from '../slots/windows';
 import { seriesNews } from './announce';
 import { familySeries, startOn, type SeriesRecord } from './records';
 
@@ -26,10 +26,11 @@ type Period = Record<'from' | 'until', Date>;
 
 function periodOf({ now }: Context, caller: Caller, { from, to, timezone = caller.timezone }: Request): Period {
   const clock = wallClock(timezone);
-  if (to < from) throw badField('to', 'The last date is before the first');
-  if (dayOf(to) - clock.dayAt(now) > limits.rangeDays) throw badField('to', 'Plan a break up to a year ahead');
-  const firstMoment = clock.instantAt(dayOf(from));
-  return { from: firstMoment > now ? firstMoment : now, until: clock.instantAt(dayOf(to) + 1) };
+  const [first, last] = [dayOf(from), dayOf(to)];
+  requireInOrder([first, last]);
+  if (last - clock.dayAt(now) > limits.rangeDays) throw badField('to', 'Plan a break up to a year ahead');
+  const firstMoment = clock.instantAt(first);
+  return { from: firstMoment > now ? firstMoment : now, until: clock.instantAt(last + 1) };
 }
 
 const findBooked = prepareLessons(sql`${bookings.studentId} = any ${selfAndChildren(param('userId'))}

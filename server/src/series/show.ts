@@ -28,6 +28,7 @@ export function showSeries({ now }: Context, viewer: Viewer, weekly: SeriesRecor
     costCredits: weeklyCost(weekly),
     active: state === 'active',
     skippedWeeks: skippedWeeksOf(weekly, now),
+    skippable: state === 'active' && !mustManage(weekly, viewer),
     actions: openActions(seriesRules, { weekly, viewer }),
   };
 }

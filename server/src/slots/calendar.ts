@@ -15,6 +15,9 @@ export const spansWhere = (condition: string) => `(
   select coalesce(json_agg(array[date_part('epoch', starts_at) / 60, date_part('epoch', ends_at) / 60]::int[]), '[]')
   from bookings where status <> 'cancelled' and ${condition})`;
 
+// Only the weeks that a series has yet to book are reserved, so earlier skips can stay in the database.
+const skipsAhead = `jsonb_path_query_array(skipped_dates, '$[*] ? (@ > $since)', jsonb_build_object('since', next_date - 7))`;
+
 const selectCalendars = (which: string) =>
   statement<Calendar>(`
     select user_id as id, (select name from users where id = user_id), subjects, levels, locations, timezone, blocks,
@@ -22,7 +25,7 @@ const selectCalendars = (which: string) =>
       min_notice_hours as "minNoticeHours", gap_min as "gapMin",
       ${spansWhere('tutor_id = user_id and starts_at between $2 and $3')} as lessons,
       (select coalesce(json_agg(json_build_object(
-         'id', id, 'nextDate', next_date, 'startMin', start_min, 'durationMin', duration_min, 'skippedDates', skipped_dates)), '[]')
+         'id', id, 'nextDate', next_date, 'startMin', start_min, 'durationMin', duration_min, 'skippedDates', ${skipsAhead})), '[]')
        from series where tutor_id = user_id and state = 'active') as reserved
     from tutors where ${which} and status = 'approved' and rate_per_hour is not null`);
 

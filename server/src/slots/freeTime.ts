@@ -55,7 +55,7 @@ function openHours({ timezone, blocks, blockedDates, extraHours }: Diary, [first
 
 /** A skipped week stays skipped, also when the series has since moved to another day of the week. */
 export const isSkipped = ({ skippedDates = [] }: WeeklyTime, day: Day) =>
-  skippedDates.some((date) => inWeekOf(day, date));
+  skippedDates.length > 0 && skippedDates.some(inWeekOf(day));
 
 /** The days that a series has yet to book. */
 export function reservedDays(weekly: WeeklyTime, [first, last]: Days) {

@@ -7,6 +7,10 @@ import { merge, type Span, type Wanted } from './spans';
 
 export const latestStart = (now: Date) => daysAfter(now, terms.bookAheadDays);
 
+export function requireInOrder([first, last]: Days) {
+  if (last < first) throw badField('to', 'The last date is before the first');
+}
+
 /** When a family would like a lesson, on their own clock. */
 export interface Preference {
   timezone: string;
@@ -24,7 +28,7 @@ export function toWanted(preference: Preference, now: Date, daysUnlessGiven: num
   const today = clock.dayAt(now);
   const first = from ? dayOf(from) : today;
   const last = to ? dayOf(to) : first + daysUnlessGiven - 1;
-  if (last < first) throw badField('to', 'The last date is before the first');
+  requireInOrder([first, last]);
   if (last - first >= limits.rangeDays) throw badField('to', `Ask for at most ${limits.rangeDays} days`);
   if (endMin <= startMin) throw badField('endMin', 'End after the start');
 

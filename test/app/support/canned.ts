@@ -109,6 +109,7 @@ export const series: Series = {
   state: 'active',
   nextGenerateDate: '2027-03-02',
   skippedDates: ['2027-02-16', '2027-03-30'],
+  skippable: true,
   skippedWeeks: [
     { date: '2027-02-16', start: at('02-16'), costCredits: 40 },
     { date: '2027-03-30', start: at('03-30'), costCredits: 0 },

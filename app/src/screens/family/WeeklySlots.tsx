@@ -37,7 +37,7 @@ export function WeeklySlots() {
       {series.data?.items.map((each) => (
         <SeriesCard key={each.id} series={each} />
       ))}
-      {series.data?.items.some(({ active, actions }) => active && actions.includes('end')) && (
+      {series.data?.items.some(({ skippable }) => skippable) && (
         <Button
           look="outline"
           icon="airplane-outline"

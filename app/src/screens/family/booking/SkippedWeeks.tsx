@@ -4,7 +4,7 @@ import { shortDay } from '@/lib/time';
 import { credits } from '@/lib/words';
 import { useWrite } from '@/store/useWrite';
 
-export function SkippedWeeks({ series: { id, skippedWeeks, actions } }: { series: Series }) {
+export function SkippedWeeks({ series: { id, skippedWeeks, skippable } }: { series: Series }) {
   const restore = useWrite('restoreWeek', { done: 'That week is back on' });
   if (skippedWeeks.length === 0) return null;
   return (
@@ -15,7 +15,7 @@ export function SkippedWeeks({ series: { id, skippedWeeks, actions } }: { series
         return (
           <Spread key={date}>
             <Text>{shortDay(start)}</Text>
-            {actions.includes('end') && (
+            {skippable && (
               <TextButton
                 colour="accentText"
                 label={label}
