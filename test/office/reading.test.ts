@@ -10,8 +10,8 @@ const read = (file, choices = {}, currency = 'GBP') =>
   readStatement(Buffer.from(file), choices, currency, new Date('2027-04-01'));
 
 const rows = (...lines) => `Date;Details;Amount\n${lines.join('\n')}`;
-const amountOf = (cell, currency?) => read(rows(`2027-03-04;Lessons;${cell}`), {}, currency).contents;
-const dateOf = (cell) => read(rows(`${cell};Lessons;10.00`)).contents.lines[0]?.date;
+const amountOf = async (cell, currency?) => (await read(rows(`2027-03-04;Lessons;${cell}`), {}, currency)).contents;
+const dateOf = async (cell) => (await read(rows(`${cell};Lessons;10.00`))).contents.lines[0]?.date;
 
 const signed = `Posting Date,Payee,Reference,Type,Amount (GBP),Balance (GBP)
 04/03/2027,Zoë Ahmed,HT4C-9WXA,TRANSFER,80.00,880.00
@@ -59,14 +59,15 @@ const savedAgain = {
   'as Unicode text': iconv.encode(signed.replaceAll(',', '\t'), 'utf-16'),
   'with a sep= line': `sep=;\n${signed.replaceAll(',', ';').replaceAll('.', ',')}`,
   'with empty rows and columns': `,,,\n${signed.replaceAll('\n', ',,\n,,,,,,,\n')}`,
+  'with a thousand empty columns after its rows': signed.replace(/\d\n/g, (end) => `${end[0]}${','.repeat(1000)}\n`),
   'with every cell quoted and spaced': signed.replace(/[^,\n]+/g, ' "$& "'),
   'with dates as counts of days': signed.replace(/(\d\d)\/03\/2027/g, (_, day) => String(46446 + Number(day))),
   'with no-break spaces and minus signs': signed.replaceAll(' ', '\u00A0').replaceAll('-', '−'),
   'with its headings repeated': signed.replace('\n22', `\n${signed.split('\n')[0]}\n22`),
 };
 
-test.each(Object.entries({ ...layouts, ...savedAgain }))('a statement reads alike: %s', (_name, file) => {
-  const { lines, ...rest } = read(file).contents;
+test.each(Object.entries({ ...layouts, ...savedAgain }))('a statement reads alike: %s', async (_name, file) => {
+  const { lines, ...rest } = (await read(file)).contents;
   expect(rest).toEqual({ moneyOut: 1, unread: [] });
   expect(lines.map(({ text, ...line }) => ({ ...line, references: possibleReferences(text) }))).toEqual([
     { date: '2027-03-04', amountMinor: 8000, currency: 'GBP', references: expect.arrayContaining(['HT4C9WXA']) },
@@ -74,16 +75,34 @@ test.each(Object.entries({ ...layouts, ...savedAgain }))('a statement reads alik
   ]);
 });
 
-test('a row whose amount is "n/a" is reported, and the rest of a Windows-1252 file is read', () => {
+test('a row whose amount is "n/a" is reported, and the rest of a Windows-1252 file is read', async () => {
   const file = paidInAndOut.replace('"£80.00"', '"n/a"').replace('£2,400.50', '£1,200.00');
-  const { lines, unread } = read(iconv.encode(file, 'windows-1252')).contents;
+  const { lines, unread } = (await read(iconv.encode(file, 'windows-1252'))).contents;
   expect(lines).toMatchObject([{ amountMinor: 120_000, text: 'Ben Müller PQ7D-3KME' }]);
   expect(unread).toEqual([{ row: 6, problem: '“n/a” is not an amount.' }]);
 });
 
-test.each(['utf-8', 'windows-1252'])('a long %s file keeps an accent that first comes near its end', (encoding) => {
-  const file = rows(`${'2027-03-04;Payment for the lessons;1\n'.repeat(3000)}2027-03-04;Zoë;£5`);
-  expect(read(iconv.encode(file, encoding)).contents.lines.at(-1)).toMatchObject({ text: 'Zoë', amountMinor: 500 });
+test.each(['utf-8', 'windows-1252'])(
+  'a long %s file keeps an accent that first comes near its end',
+  async (encoding) => {
+    const file = rows(`${'2027-03-04;Payment for the lessons;1\n'.repeat(3000)}2027-03-04;Zoë;£5`);
+    expect((await read(iconv.encode(file, encoding))).contents.lines.at(-1)).toMatchObject({
+      text: 'Zoë',
+      amountMinor: 500,
+    });
+  },
+);
+
+test('other work goes on while a long file is read, and no accent is lost between its pieces', async () => {
+  let turns = 0;
+  let waiting = setImmediate(function count() {
+    turns++;
+    waiting = setImmediate(count);
+  });
+  const { lines } = (await read(rows('2027-03-04;Zoë Müller – Çağrı 李;1\n'.repeat(10_000)))).contents;
+  clearImmediate(waiting);
+  expect(turns).toBeGreaterThan(10);
+  expect(lines.map(({ text }) => text)).toEqual(Array(10_000).fill('Zoë Müller – Çağrı 李'));
 });
 
 describe('amounts', () => {
@@ -96,22 +115,25 @@ describe('amounts', () => {
     ['80.00 CR', 8000],
     ['1.20050E+03', 120_050],
     ['1,200,000', 120_000_000],
-  ])('%s is %i pence', (cell, amountMinor) =>
-    expect(amountOf(cell).lines).toMatchObject([{ amountMinor, currency: 'GBP' }]),
+  ])('%s is %i pence', async (cell, amountMinor) =>
+    expect((await amountOf(cell)).lines).toMatchObject([{ amountMinor, currency: 'GBP' }]),
   );
 
-  test.each(['-£5.00', '£-5.00', '5.00-', '(5.00)', '5.00 DR', '–5'])('%s is money out', (cell) => {
-    expect(amountOf(cell)).toEqual({ lines: [], unread: [], moneyOut: 1 });
+  test.each(['-£5.00', '£-5.00', '5.00-', '(5.00)', '5.00 DR', '–5'])('%s is money out', async (cell) => {
+    expect(await amountOf(cell)).toEqual({ lines: [], unread: [], moneyOut: 1 });
   });
 
-  test.each(['1.2E+03', 'about 5', '5k', '12.3456', '99999999999', '1.2.3', '#REF!'])('%s is reported', (cell) => {
-    expect(read(rows('2027-03-04;Rent;-1.00', `2027-03-04;Lessons;${cell}`)).contents).toMatchObject({
-      lines: [],
-      unread: [{ row: 3 }],
-    });
-  });
+  test.each(['1.2E+03', 'about 5', '5k', '12.3456', '99999999999', '1.2.3', '#REF!'])(
+    '%s is reported',
+    async (cell) => {
+      expect((await read(rows('2027-03-04;Rent;-1.00', `2027-03-04;Lessons;${cell}`))).contents).toMatchObject({
+        lines: [],
+        unread: [{ row: 3 }],
+      });
+    },
+  );
 
-  test("a currency is the file's, wherever it names one, and otherwise the agency's", () => {
+  test("a currency is the file's, wherever it names one, and otherwise the agency's", async () => {
     const plain = rows('2027-03-04;Lessons;80');
     for (const file of [
       plain.replace('80', '80 €'),
@@ -119,23 +141,23 @@ describe('amounts', () => {
       `Currency;EUR\n${plain}`,
       plain.replace('\n', '\n;;€\n'),
     ])
-      expect(read(file).contents.lines).toMatchObject([{ currency: 'EUR' }]);
-    expect(amountOf('$80', 'CAD').lines).toMatchObject([{ currency: 'CAD' }]);
-    expect(amountOf('$80').lines).toMatchObject([{ currency: 'USD' }]);
-    expect(amountOf('8000', 'JPY').lines).toMatchObject([{ amountMinor: 8000, currency: 'JPY' }]);
+      expect((await read(file)).contents.lines).toMatchObject([{ currency: 'EUR' }]);
+    expect((await amountOf('$80', 'CAD')).lines).toMatchObject([{ currency: 'CAD' }]);
+    expect((await amountOf('$80')).lines).toMatchObject([{ currency: 'USD' }]);
+    expect((await amountOf('8000', 'JPY')).lines).toMatchObject([{ amountMinor: 8000, currency: 'JPY' }]);
   });
 });
 
 test.each(['2027-03-04T23:30:00+01:00', '2027/3/4', '4-Mar-27', '4th March 2027', 'Thu, Mar 4, 2027', '4. März 2027'])(
   '%s is 4 March',
-  (cell) => expect(dateOf(cell)).toBe('2027-03-04'),
+  async (cell) => expect(await dateOf(cell)).toBe('2027-03-04'),
 );
 
 describe('what could be read two ways', () => {
-  test('a date is asked about, and the answer is used', () => {
+  test('a date is asked about, and the answer is used', async () => {
     const file = rows('03/03/2027;Lessons;10.00', '04/03/2027;Lessons;10.00');
-    expect(read(file).contents).toBeUndefined();
-    expect(read(file).ambiguousDate).toEqual({
+    expect((await read(file)).contents).toBeUndefined();
+    expect((await read(file)).ambiguousDate).toEqual({
       row: 3,
       cell: '04/03/2027',
       readings: [
@@ -143,28 +165,28 @@ describe('what could be read two ways', () => {
         { way: 'mdy', value: '2027-04-03' },
       ],
     });
-    expect(read(file, { dateOrder: 'mdy' }).contents.lines[1].date).toBe('2027-04-03');
+    expect((await read(file, { dateOrder: 'mdy' })).contents.lines[1].date).toBe('2027-04-03');
   });
 
-  test('so are dates that contradict each other, and a short year that could come first', () => {
-    expect(read(rows('22/03/2027;A;1', '03/23/2027;B;1')).contents).toBeUndefined();
-    expect(read(rows('27-03-22;A;1')).ambiguousDate.readings.map(({ value }) => value)).toEqual([
+  test('so are dates that contradict each other, and a short year that could come first', async () => {
+    expect((await read(rows('22/03/2027;A;1', '03/23/2027;B;1'))).contents).toBeUndefined();
+    expect((await read(rows('27-03-22;A;1'))).ambiguousDate.readings.map(({ value }) => value)).toEqual([
       '2022-03-27',
       '2027-03-22',
     ]);
   });
 
-  test('an amount is asked about, unless another row settles it', () => {
+  test('an amount is asked about, unless another row settles it', async () => {
     const file = rows('2027-03-04;Lessons;1.200');
-    expect(read(file)).toMatchObject({ contents: undefined, ambiguousAmount: { row: 2, cell: '1.200' } });
-    expect(read(file, { decimalMark: 'point' }).contents.lines[0].amountMinor).toBe(120);
-    expect(read(`${file}\n2027-03-05;Rent;-9,50`).contents.lines[0].amountMinor).toBe(120_000);
+    expect(await read(file)).toMatchObject({ contents: undefined, ambiguousAmount: { row: 2, cell: '1.200' } });
+    expect((await read(file, { decimalMark: 'point' })).contents.lines[0].amountMinor).toBe(120);
+    expect((await read(`${file}\n2027-03-05;Rent;-9,50`)).contents.lines[0].amountMinor).toBe(120_000);
   });
 
-  test('of two unnamed columns of figures, a person chooses the amount', () => {
+  test('of two unnamed columns of figures, a person chooses the amount', async () => {
     const file = '2027-03-04,Lessons,880.00,80.00';
-    expect(read(file).contents).toBeUndefined();
-    expect(read(file, { columns: { date: 0, text: [1], amount: 3 } }).contents.lines[0].amountMinor).toBe(8000);
+    expect((await read(file)).contents).toBeUndefined();
+    expect((await read(file, { columns: { date: 0, text: [1], amount: 3 } })).contents.lines[0].amountMinor).toBe(8000);
   });
 });
 
@@ -173,8 +195,8 @@ test.each([
   ['split at its thousands', 'Date,Amount,Memo\n2027-03-04,1,200.00,Lessons', 'more cells'],
   ['that the bank has not settled', 'Date,Details,Amount,State\n2027-03-04,Lessons,80.00,REVERTED', 'REVERTED'],
   ['on a day that does not exist', 'Date,Details,Amount\n2027-02-30,Lessons,80.00', 'not a date'],
-])('a row %s is reported, not taken as money in', (_name, file, problem) => {
-  expect(read(file).contents).toMatchObject({
+])('a row %s is reported, not taken as money in', async (_name, file, problem) => {
+  expect((await read(file)).contents).toMatchObject({
     lines: [],
     unread: [{ row: 2, problem: expect.stringContaining(problem) }],
   });
@@ -185,16 +207,16 @@ test.each([
   ['headings alone', 'Date,Details,Amount\n', 'no rows with a date and an amount'],
   ['an open quotation mark', rows('2027-03-04;A;1', '2027-03-04;"B;1', '2027-03-04;C;1'), 'Row 3 has a quotation mark'],
   ['too many rows', rows('2027-03-04;A;1\n'.repeat(MOST_ROWS + 1)), 'can have 20,000 rows'],
-])('%s is refused with its cause', (_name, file, cause) => expect(() => read(file)).toThrow(cause));
+])('%s is refused with its cause', (_name, file, cause) => expect(read(file)).rejects.toThrow(cause));
 
-test('a damaged file is read or refused, and never crashes the reader', () => {
+test('a damaged file is read or refused, and never crashes the reader', async () => {
   const damage = fc.array(fc.tuple(fc.nat(signed.length), fc.nat(255)), { maxLength: 40 });
-  fc.assert(
-    fc.property(damage, (changes) => {
+  await fc.assert(
+    fc.asyncProperty(damage, async (changes) => {
       const file = Buffer.from(signed);
       for (const [at, byte] of changes) file[at] = byte;
       try {
-        return (read(file).contents?.lines ?? []).every(
+        return ((await read(file)).contents?.lines ?? []).every(
           ({ amountMinor, text }) => amountMinor > 0 && Number.isInteger(amountMinor) && !text.includes('\0'),
         );
       } catch (error) {

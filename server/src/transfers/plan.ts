@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
+import { mapInTurns } from '../platform/turns';
 import { purchases } from '../schema';
 import type { Line } from './reading/lines';
 import type { Reading } from './reading/statement';
@@ -14,7 +15,10 @@ const UNREAD_LISTED = 50;
 async function withQuotedPurchases({ db }: Context, lines: Line[]) {
   const quoting = [];
   for (let done = 0; done < lines.length; done += LOOKUP_BATCH) {
-    const batch = lines.slice(done, done + LOOKUP_BATCH).map((line) => ({ line, refs: possibleReferences(line.text) }));
+    const batch = await mapInTurns(lines.slice(done, done + LOOKUP_BATCH), (line) => ({
+      line,
+      refs: possibleReferences(line.text),
+    }));
     const known = await selectPurchases(db).where(
       sql`${purchases.paymentRef} = any (${sql.param([...new Set(batch.flatMap(({ refs }) => refs))])})`,
     );

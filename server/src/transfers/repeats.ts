@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
+import { mapInTurns } from '../platform/turns';
 import { bankStatements, transfers } from '../schema';
 import { withoutAccents } from './reading/headings';
 import type { Line } from './reading/lines';
@@ -20,18 +21,19 @@ const dayAndSum = ({ date, amountMinor, currency }: Line) => `${date} ${amountMi
 const withReference = (line: Quoting) => `${dayAndSum(line)} ${line.quotedId}`;
 
 /** Pairs lines with earlier ones that have the same key, one for one, and takes both out of their sets. */
-function pairOff(lines: Set<Quoting>, earlier: Set<Quoting>, keyOf: (line: Quoting) => string | null) {
+async function pairOff(lines: Set<Quoting>, earlier: Set<Quoting>, keyOf: (line: Quoting) => string | null) {
   const byKey = new Map<string | null, Quoting[]>();
-  for (const line of earlier) {
+  await mapInTurns(earlier, (line) => {
     const key = keyOf(line);
     if (key !== null && !byKey.get(key)?.push(line)) byKey.set(key, [line]);
-  }
-  for (const line of byKey.size > 0 ? lines : []) {
+  });
+  if (byKey.size === 0) return;
+  await mapInTurns(lines, (line) => {
     const twin = byKey.get(keyOf(line))?.pop();
-    if (!twin) continue;
+    if (!twin) return;
     earlier.delete(twin);
     lines.delete(line);
-  }
+  });
 }
 
 /**
@@ -48,9 +50,9 @@ export async function findNewLines<Item extends Quoting>({ db }: Context, lines:
 
   const fresh = new Set(lines);
   const earlier = new Set(onTheseDays);
-  pairOff(fresh, earlier, (line) => `${dayAndSum(line)} ${essence(line.text)}`);
+  await pairOff(fresh, earlier, (line) => `${dayAndSum(line)} ${essence(line.text)}`);
   // Another layout words the same payment differently, so there its reference identifies it.
-  pairOff(fresh, earlier, (line) => (line.quotedId && line.layout !== layout ? withReference(line) : null));
+  await pairOff(fresh, earlier, (line) => (line.quotedId && line.layout !== layout ? withReference(line) : null));
 
   // An earlier line that is left over could still be one of these, unless their references tell them apart.
   const unpaired = new Set([...earlier].flatMap((line) => [dayAndSum(line), withReference(line)]));

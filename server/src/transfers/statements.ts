@@ -15,7 +15,7 @@ export const findStatement = async ({ db }: Context, id: string) =>
 
 /** Keeps a file for its preview, unless it holds no table at all. Nothing is credited. */
 export async function uploadStatement({ db, now }: Transaction, filename: string, file: Buffer) {
-  readTable(file);
+  await readTable(file);
   const draft = { filename, file, createdAt: now };
   return only(await db.insert(bankStatements).values(draft).returning({ id: bankStatements.id }));
 }
@@ -34,7 +34,7 @@ export async function importStatement(tx: Transaction, id: string, choices: Choi
   const { currency } = only(await tx.db.select().from(agency).for('update'));
   const { file } = await findStatement(tx, id);
   if (!file) throw alreadyImported();
-  const plan = await planImport(tx, readStatement(file, choices, currency, tx.now));
+  const plan = await planImport(tx, await readStatement(file, choices, currency, tx.now));
   if (!plan) throw conflict('ambiguous', 'Say how to read this statement before you import it.');
 
   const { layout, leftOut, planned } = plan;

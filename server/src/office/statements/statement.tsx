@@ -27,7 +27,7 @@ const statementPage = page(
       return { title: 'Imported statement', about, back, body: await importedOutcome(ctx, id, leftOut, cursor) };
     }
 
-    const reading = readStatement(found(file, 'statement'), choices, agency.currency, ctx.now);
+    const reading = await readStatement(found(file, 'statement'), choices, agency.currency, ctx.now);
     const plan = await planImport(ctx, reading);
     const matches = plan && countPlanned(plan, 'credited');
     return {

@@ -1,4 +1,5 @@
 import { daysAfter } from '../../platform/time';
+import { mapInTurns } from '../../platform/turns';
 import { decimalMarks, readFigure } from './amounts';
 import type { Columns } from './columns';
 import { dateOrders, readDate } from './dates';
@@ -14,20 +15,23 @@ export interface Ambiguity<Way> {
 }
 
 /** The one way to read whole columns or, where their cells do not settle that, a cell to ask about. */
-function wayToRead<Way>(
+async function wayToRead<Way>(
   rows: Row[],
   columns: (number | undefined)[],
   ways: readonly Way[],
   read: (cell: string, way: Way) => string | undefined,
-): { way?: Way; ambiguity?: Ambiguity<Way> } {
+): Promise<{ way?: Way; ambiguity?: Ambiguity<Way> }> {
   const firstRows = new Map<string, number>();
   for (const row of rows) {
     for (const cell of columns.map((column) => cellOf(row, column)))
       if (!firstRows.has(cell)) firstRows.set(cell, row.number);
   }
-  const cells = [...firstRows]
-    .map(([cell, row]) => ({ row, cell, readings: ways.map((way) => ({ way, value: read(cell, way) })) }))
-    .filter(({ readings }) => readings.some(({ value }) => value));
+  const tried = await mapInTurns(firstRows, ([cell, row]) => ({
+    row,
+    cell,
+    readings: ways.map((way) => ({ way, value: read(cell, way) })),
+  }));
+  const cells = tried.filter(({ readings }) => readings.some(({ value }) => value));
 
   const fitting = ways.filter((_, index) => cells.every(({ readings }) => readings[index]?.value));
   const open = fitting.length > 0 ? fitting : ways;

@@ -1,3 +1,4 @@
+import { mapInTurns } from '../../platform/turns';
 import type { Transfer, UnreadRow } from '../../schema';
 import { readDecimal, splitAmount, toMinorUnits, type DecimalMark } from './amounts';
 import { meansMoneyIn, meansMoneyOut, type Columns } from './columns';
@@ -30,7 +31,7 @@ function whyNotMoneyIn(row: Row, { moneyOut, direction }: Columns) {
 }
 
 /** Sorts a table's rows into money in, money out and those that cannot be read. */
-export function readLines({ titles, headings, rows }: Table, format: Format, agencyCurrency: string) {
+export async function readLines({ titles, headings, rows }: Table, format: Format, agencyCurrency: string) {
   const currencyOf = currencyReader(agencyCurrency);
   const namedAbove = [...unitsInHeading(headings[format.amount] ?? ''), ...titles.flatMap(unitsInTitle)];
   const usualCurrency = namedAbove.map(currencyOf).find(Boolean) ?? agencyCurrency;
@@ -75,14 +76,14 @@ export function readLines({ titles, headings, rows }: Table, format: Format, age
   }
 
   const sorted = { lines: [] as Line[], unread: [] as UnreadRow[], moneyOut: 0 };
-  for (const row of rows) {
+  await mapInTurns(rows, (row) => {
     const read = readRow(row);
-    if (read === 'no transaction') continue;
+    if (read === 'no transaction') return;
     if (read === 'money out') sorted.moneyOut++;
     else if ('problem' in read) sorted.unread.push({ row: row.number, ...read });
     else sorted.lines.push(read);
-  }
+  });
   // Oldest first, so that of two payments under one reference it is the later that waits.
-  sorted.lines.sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  sorted.lines.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
   return sorted;
 }

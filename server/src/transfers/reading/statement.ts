@@ -14,13 +14,13 @@ export interface Choices {
 }
 
 /** Reads a bank's CSV file. It has no `contents` until every column is known and nothing can be read two ways. */
-export function readStatement(file: Buffer, choices: Choices, agencyCurrency: string, now: Date) {
-  const table = readTable(file, choices.encoding);
+export async function readStatement(file: Buffer, choices: Choices, agencyCurrency: string, now: Date) {
+  const table = await readTable(file, choices.encoding);
   const columns = choices.columns ?? guessColumns(table);
   const { date, amount } = columns;
   if (date === undefined || amount === undefined || columns.text.length === 0) return { table, columns };
 
-  const [dates, amounts] = [dateOrderOf(table.rows, date, now), decimalMarkOf(table.rows, columns)];
+  const [dates, amounts] = [await dateOrderOf(table.rows, date, now), await decimalMarkOf(table.rows, columns)];
   const [dateOrder, decimalMark] = [dates.way ?? choices.dateOrder, amounts.way ?? choices.decimalMark];
   return {
     table,
@@ -28,7 +28,9 @@ export function readStatement(file: Buffer, choices: Choices, agencyCurrency: st
     ambiguousDate: dates.ambiguity,
     ambiguousAmount: amounts.ambiguity,
     contents:
-      dateOrder && decimalMark && readLines(table, { ...columns, amount, dateOrder, decimalMark }, agencyCurrency),
+      dateOrder &&
+      decimalMark &&
+      (await readLines(table, { ...columns, amount, dateOrder, decimalMark }, agencyCurrency)),
   };
 }
-export type Reading = ReturnType<typeof readStatement>;
+export type Reading = Awaited<ReturnType<typeof readStatement>>;

@@ -1,7 +1,9 @@
 import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
 import { legacyHookDecode as decode } from '@exodus/bytes/encoding.js';
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse';
 import { badField } from '../../platform/refusal';
+import { piecesInTurns } from '../../platform/turns';
 import { looksLikeAmount } from './amounts';
 import { looksLikeDate } from './dates';
 import { kindOfHeading } from './headings';
@@ -37,20 +39,26 @@ export const tidy = (cell: string) =>
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 
-function parseRows(text: string, delimiter: string, most: number): Row[] {
-  return parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    ignore_last_delimiters: MOST_COLUMNS,
-    max_record_size: LONGEST_ROW,
-    to: most,
-  }).map((record, index) => {
-    const cells = record.map(tidy);
-    return { number: index + 1, cells: cells.slice(0, cells.findLastIndex(Boolean) + 1) };
-  });
+async function parseRows(text: string, delimiter: string, most: number) {
+  const records: AsyncIterable<string[]> = Readable.from(piecesInTurns(Buffer.from(text))).pipe(
+    parse({
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      ignore_last_delimiters: MOST_COLUMNS,
+      max_record_size: LONGEST_ROW,
+    }),
+  );
+  const rows: Row[] = [];
+  for await (const record of records) {
+    // The last column takes the rest of the row, which from a spreadsheet can be hundreds of empty cells.
+    const cells = record.map((cell, index) => tidy(index + 1 < MOST_COLUMNS ? cell : cell.replaceAll(delimiter, ' ')));
+    rows.push({ number: rows.length + 1, cells: cells.slice(0, cells.findLastIndex(Boolean) + 1) });
+    if (rows.length === most) break;
+  }
+  return rows;
 }
 
 const isTransaction = ({ cells }: Row) =>
@@ -64,18 +72,20 @@ function isHeadingRow(row: Row) {
 }
 
 /** The right separator is the one under which the file looks most like a statement. */
-function likeliestDelimiter(text: string) {
+async function likeliestDelimiter(text: string) {
   const opening = text.slice(0, LONGEST_ROW / 4).replaceAll('"', '');
-  const fit = (delimiter: string) =>
-    parseRows(opening, delimiter, SAMPLE_ROWS).filter((row) => isTransaction(row) || isHeadingRow(row)).length;
-  const [best] = [',', ';', '\t', '|'].map((mark) => ({ mark, fit: fit(mark) })).sort((a, b) => b.fit - a.fit);
+  const tries = [',', ';', '\t', '|'].map(async (mark) => {
+    const rows = await parseRows(opening, mark, SAMPLE_ROWS);
+    return { mark, fit: rows.filter((row) => isTransaction(row) || isHeadingRow(row)).length };
+  });
+  const [best] = (await Promise.all(tries)).sort((a, b) => b.fit - a.fit);
   if (!best?.fit) throw notAStatement();
   return best.mark;
 }
 
-function readRows(text: string) {
+async function readRows(text: string) {
   try {
-    const rows = parseRows(text, likeliestDelimiter(text), MOST_ROWS + 1);
+    const rows = await parseRows(text, await likeliestDelimiter(text), MOST_ROWS + 1);
     if (rows.length <= MOST_ROWS) return rows.filter(({ cells }) => cells.length > 0);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -89,8 +99,8 @@ function readRows(text: string) {
 }
 
 /** Finds the table in a bank's file. It decodes as a browser would, which Node 20's own decoder does not for €. */
-export function readTable(file: Buffer, encoding = isUtf8(file) ? 'UTF-8' : 'Windows-1252'): Table {
-  const all = readRows(decode(file, encoding));
+export async function readTable(file: Buffer, encoding = isUtf8(file) ? 'UTF-8' : 'Windows-1252'): Promise<Table> {
+  const all = await readRows(decode(file, encoding));
   const opening = all.slice(0, SAMPLE_ROWS);
 
   const known = opening.findIndex(isHeadingRow);
