@@ -24,14 +24,15 @@ interface Props extends FrameProps {
 function useScrolling(reads: Read[]) {
   const [pulled, setPulled] = useState(false);
   const [scrolled, setScrolled] = useState(false);
-  const { muted } = usePalette();
+  const { muted, page } = usePalette();
   function pull() {
     setPulled(true);
     void Promise.all(reads.map((read) => read.refresh())).then(() => setPulled(false));
   }
   return {
     scrolled,
-    style: styles.scroller,
+    // On a see-through scroller, Chromium gives each card a layer of its own.
+    style: [styles.scroller, { backgroundColor: page }],
     contentContainerStyle: styles.content,
     scrollEventThrottle: 100,
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => setScrolled(event.nativeEvent.contentOffset.y > 4),
