@@ -6,11 +6,10 @@ import { only, statement } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { raise } from '../platform/refusal';
 import { minutesAfter } from '../platform/time';
-import { requireCalendar } from '../slots/calendar';
 import { placeHold } from '../wallet/post';
 import { announce, describe } from './announce';
 import { asOffered } from './offered';
-import { objectionToFirst, planLessons, readMeans, requireShownCost, toQuote, type Plan, type Wish } from './plan';
+import { objectionToFirst, planLessons, readBothSides, requireShownCost, toQuote, type Plan, type Wish } from './plan';
 import { AGENCY, readLesson } from './records';
 import { showLesson } from './show';
 
@@ -65,7 +64,7 @@ type Request = Parsed<'createBooking'>;
 
 async function planOne(ctx: Context, request: Request & Wish) {
   const start = new Date(request.start);
-  const [calendar, means] = await Promise.all([requireCalendar(ctx, request.tutorId, start), readMeans(ctx, request)]);
+  const { calendar, means } = await readBothSides(ctx, request, start);
   return planLessons(ctx, asOffered(request, calendar), [{ start }], { calendar, means });
 }
 

@@ -7,7 +7,7 @@ import type { Unsent } from '../platform/handlers';
 import { conflict, type Refusal } from '../platform/refusal';
 import { minuteOf, minutesAfter } from '../platform/time';
 import type { Lesson } from '../schema';
-import { spansWhere, without, type Calendar } from '../slots/calendar';
+import { requireCalendar, spansWhere, without, type Calendar } from '../slots/calendar';
 import { earliestStart, lessonSpan, whyNotFree } from '../slots/freeTime';
 import { meets, type Span } from '../slots/spans';
 import { latestStart } from '../slots/windows';
@@ -57,8 +57,14 @@ const findMeans = statement<Means>(`
   from wallets where account_id = $1`);
 
 /** The family's side of a plan: the payer's credits, and the student's limit and other lessons. */
-export const readMeans = async (ctx: Context, { payerId, studentId, bookedById }: Wish) =>
+const readMeans = async (ctx: Context, { payerId, studentId, bookedById }: Wish) =>
   only(await findMeans(ctx, payerId, studentId, bookedById, minutesAfter(ctx.now, -terms.longestLessonMin)));
+
+/** The tutor's side and the family's, in one round trip. */
+export async function readBothSides(ctx: Context, wish: Wish, from: Date, until = from) {
+  const [calendar, means] = await Promise.all([requireCalendar(ctx, wish.tutorId, from, until), readMeans(ctx, wish)]);
+  return { calendar, means };
+}
 
 /** Decides, for a booking, a series week and a move alike, which dates can be had and at what cost. It saves nothing. */
 export async function planLessons(

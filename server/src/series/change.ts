@@ -3,7 +3,6 @@ import { partyOf } from '../families/family';
 import { describe } from '../lessons/announce';
 import { objectionToFirst } from '../lessons/plan';
 import { isFreeToCancel } from '../lessons/rules';
-import { releaseAll } from '../lessons/settle';
 import { dayOnly, say } from '../notices/phrases';
 import type { Context, Transaction } from '../platform/context';
 import type { Caller, Viewer } from '../platform/handlers';
@@ -29,7 +28,7 @@ async function planChange(
   }
   const replacing = lessons.filter((lesson) => lesson.start >= from && isFreeToCancel(lesson, ctx.now));
   const staying = { weekly, lessons: lessons.filter((lesson) => !replacing.includes(lesson)) };
-  const planned = await planWeeks(ctx, {
+  return planWeeks(ctx, {
     wish: { ...weekly, ...party },
     seriesId: weekly.id,
     start: new Date(change.start),
@@ -41,7 +40,6 @@ async function planChange(
     },
     objectTo: objectionToFirst,
   });
-  return { ...planned, replacing };
 }
 
 export const quoteChange = async (ctx: Context, viewer: Viewer, change: Parsed<'quoteChange'>) =>
@@ -50,7 +48,7 @@ export const quoteChange = async (ctx: Context, viewer: Viewer, change: Parsed<'
 export async function changeSeries(tx: Transaction, caller: Caller, change: Parsed<'changeSeries'>) {
   const standing = await lockWithLessons(tx, caller, change.id);
   const planned = await planChange(tx, caller, standing, change);
-  await Promise.all([releaseAll(tx, planned.replacing), saveWeeks(tx, planned, change.expectedCost)]);
+  await saveWeeks(tx, planned, change.expectedCost);
 
   const weekly = await unskip(tx, asRunning(standing.weekly, planned), planned.timing.firstDate);
   const body = say`${describe(weekly)}. ${caller.name} changed its time for the lessons from ${dayOnly(new Date(change.from))} on.`;

@@ -1,20 +1,15 @@
 import { saveAndAnnounce } from '../lessons/book';
-import { objections, planLessons, readMeans, requireShownCost } from '../lessons/plan';
+import { objections, planLessons, readBothSides, requireShownCost } from '../lessons/plan';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/database';
 import type { Viewer } from '../platform/handlers';
 import { raise } from '../platform/refusal';
-import { requireCalendar } from '../slots/calendar';
 import { startOn, type SeriesRecord } from './records';
 
 /** Plans weeks of a series that have no lesson, one at a time. They lie between the dates given. */
 export async function weekPlanner(ctx: Context, wish: SeriesRecord, from: string, to = from) {
-  const [calendar, means] = await Promise.all([
-    requireCalendar(ctx, wish.tutorId, startOn(wish, from), startOn(wish, to)),
-    readMeans(ctx, wish),
-  ]);
-  return (seriesDate: string) =>
-    planLessons(ctx, wish, [{ start: startOn(wish, seriesDate), seriesDate }], { calendar, means });
+  const sides = await readBothSides(ctx, wish, startOn(wish, from), startOn(wish, to));
+  return (seriesDate: string) => planLessons(ctx, wish, [{ start: startOn(wish, seriesDate), seriesDate }], sides);
 }
 
 /** Books a week that the series has passed over. */

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { terms, type WeekOutcome } from '@chalkhour/contract';
 import { savePlan, whoAndWhat } from '../lessons/book';
 import { asOffered } from '../lessons/offered';
-import { planLessons, readMeans, requireShownCost, toQuote, type Plan, type Wish } from '../lessons/plan';
+import { planLessons, readBothSides, requireShownCost, toQuote, type Plan, type Wish } from '../lessons/plan';
+import type { LessonRecord } from '../lessons/records';
+import { releaseAll } from '../lessons/settle';
 import type { Context, Transaction } from '../platform/context';
 import { statement } from '../platform/database';
 import { raise, type Refusal } from '../platform/refusal';
 import { dateOf, daysAfter, type Day } from '../platform/time';
 import { wallClock } from '../platform/zones';
-import type { Lesson } from '../schema';
-import { requireCalendar } from '../slots/calendar';
 import { announceMisses, shortDatesOf } from './misses';
 import { objectionToOverlap } from './overlap';
 import type { SeriesRecord } from './records';
@@ -23,17 +23,14 @@ interface Opening {
   seriesId?: string;
   startMin?: number;
   weeks?: number;
-  replacing?: Lesson[];
+  replacing?: LessonRecord[];
   decided?(day: Day, index: number): WeekOutcome | undefined;
 }
 
 export async function planWeeks(ctx: Context, opening: Opening) {
-  const { start, seriesId, weeks = terms.seriesWeeksAhead, replacing } = opening;
-  const [{ reserved, ...tutor }, means] = await Promise.all([
-    requireCalendar(ctx, opening.wish.tutorId, start, daysAfter(start, 7 * weeks)),
-    readMeans(ctx, opening.wish),
-  ]);
-  const calendar = { ...tutor, reserved: reserved.filter(({ id }) => id !== seriesId) };
+  const { start, seriesId, weeks = terms.seriesWeeksAhead, replacing = [] } = opening;
+  const { calendar: tutor, means } = await readBothSides(ctx, opening.wish, start, daysAfter(start, 7 * weeks));
+  const calendar = { ...tutor, reserved: tutor.reserved.filter(({ id }) => id !== seriesId) };
   const wish = asOffered(opening.wish, calendar);
   const clock = wallClock(calendar.timezone);
   const firstDay = clock.dayAt(start);
@@ -65,6 +62,7 @@ export async function planWeeks(ctx: Context, opening: Opening) {
     plan,
     objected,
     seriesId,
+    replacing,
     timing: { startMin, firstDate, nextDate: dateOf(firstDay + 7 * weeks), nextGenerateDate },
   };
 }
@@ -79,16 +77,17 @@ const setRunning = statement(`
   on conflict (id) do update set payer_id = $4, booked_by_id = $5, subject = $6, level = $7, location = $8, start_min = $10,
     first_date = $11, next_date = $12, next_generate_date = $13, short_dates = $14, state = 'active', misses = 0`);
 
-/** Sets the series running, and books its weeks. */
+/** Sets the series running, and books its weeks in place of any lessons that they replace. */
 export async function saveWeeks(
   tx: Transaction,
-  { plan, objected, seriesId = randomUUID(), timing }: PlannedWeeks,
+  { plan, objected, seriesId = randomUUID(), replacing, timing }: PlannedWeeks,
   expectedCost?: number,
 ) {
   requireShownCost(plan, expectedCost);
   raise(objected);
   const when = [timing.startMin, timing.firstDate, timing.nextDate, timing.nextGenerateDate];
   await Promise.all([
+    releaseAll(tx, replacing),
     setRunning(tx, seriesId, ...whoAndWhat(plan.wish), ...when, JSON.stringify(shortDatesOf(plan)), tx.now),
     savePlan(tx, plan, seriesId),
   ]);
