@@ -4,7 +4,6 @@ export default {
   name: 'Chalkhour',
   slug: 'chalkhour',
   scheme: 'chalkhour',
-  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

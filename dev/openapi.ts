@@ -1,6 +1,7 @@
 import { refusal, routeNames, routes, type Route } from '@chalkhour/contract';
 import { format, resolveConfig } from 'prettier';
 import { z } from 'zod';
+import manifest from '../contract/package.json' with { type: 'json' };
 import { user } from '../contract/src/accounts';
 import { child } from '../contract/src/families';
 import { booking, note, quote } from '../contract/src/lessons';
@@ -64,7 +65,7 @@ export async function openApiDocument() {
   }
   const document = {
     openapi: '3.1.0',
-    info: { title: 'Chalkhour API', version: '1.1.0' },
+    info: { title: 'Chalkhour API', version: manifest.version },
     security: [{ session: [] }],
     paths,
     components: {
