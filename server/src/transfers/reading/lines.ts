@@ -84,6 +84,6 @@ export async function readLines({ titles, headings, rows }: Table, format: Forma
     else sorted.lines.push(read);
   });
   // Oldest first, so that of two payments under one reference it is the later that waits.
-  sorted.lines.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  sorted.lines.sort((a, b) => a.date.localeCompare(b.date));
   return sorted;
 }
